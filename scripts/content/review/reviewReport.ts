@@ -1,0 +1,36 @@
+import type { ContentPack } from '../../../src/core/content/types';
+import { listPendingSubjects, readReviewRuns, type ReviewResult } from './reviewLog';
+import type { ReviewPass } from './reviewSubjects';
+
+export function formatOutcomeShare(
+  results: ReviewResult[],
+  outcome: ReviewResult['outcome'],
+): string {
+  const count = results.filter((result) => result.outcome === outcome).length;
+  return `${count} of ${results.length} ${outcome} (${((100 * count) / results.length).toFixed(1)}%)`;
+}
+
+function formatPassSummary(pass: ReviewPass, pack: ContentPack): string {
+  const results = readReviewRuns(pass).flatMap((run) => run.results);
+  const histories = [...Map.groupBy(results, ({ id }) => id).values()];
+  const firstResults = histories.flatMap((history) => history.slice(0, 1));
+  const rewrittenCount = histories.filter(
+    (history) => new Set(history.map(({ hash }) => hash)).size > 1,
+  ).length;
+  return [
+    `${pass}, first pass: ${formatOutcomeShare(firstResults, 'disagreed')}`,
+    formatOutcomeShare(firstResults, 'flagged'),
+    `${rewrittenCount} rewritten`,
+    `${listPendingSubjects(pass, pack).length} pending`,
+  ].join('; ');
+}
+
+export function formatReviewReport(pack: ContentPack): string {
+  return [
+    formatPassSummary('blind-answer', pack),
+    formatPassSummary('fact-check', pack),
+    ...readReviewRuns('options-only').map(
+      ({ name, results }) => `options-only, ${name}: ${formatOutcomeShare(results, 'agreed')}`,
+    ),
+  ].join('\n');
+}
