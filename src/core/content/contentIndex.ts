@@ -1,0 +1,106 @@
+import { createRecord, groupBy, sortBy } from '../collections';
+import type {
+  ContentItem,
+  DrillItem,
+  FlashcardItem,
+  MetricItem,
+  QuestionItem,
+  TermItem,
+} from './contentItem';
+import {
+  DOMAIN_IDS,
+  type CaseStudy,
+  type ContentPack,
+  type Domain,
+  type DomainFilter,
+  type DomainId,
+  type Topic,
+} from './types';
+
+export interface ContentIndex {
+  pack: ContentPack;
+  domains: Domain[];
+  domainById: Record<DomainId, Domain>;
+  topicByCode: Map<string, Topic>;
+  itemById: Map<string, ContentItem>;
+  terms: TermItem[];
+  metrics: MetricItem[];
+  /** Every question: standalone, in a case study or in an exam form. */
+  questions: QuestionItem[];
+  /** The items that mastery counts: flashcards, standalone practice questions, drills and matchable terms. */
+  practiceItems: ContentItem[];
+  practiceItemsByMode: {
+    card: FlashcardItem[];
+    mcq: QuestionItem[];
+    tf: DrillItem[];
+    match: TermItem[];
+  };
+  practiceCaseQuestions: QuestionItem[];
+  caseStudyById: Map<string, CaseStudy>;
+  questionsByCaseStudyId: Map<string | undefined, QuestionItem[]>;
+}
+
+function findDomain(pack: ContentPack, domainId: DomainId): Domain {
+  const domain = pack.domains.find(({ id }) => id === domainId);
+  if (!domain) throw new Error(`pack.domains must contain domainId ${domainId}`);
+  return domain;
+}
+
+export function createContentIndex(pack: ContentPack): ContentIndex {
+  const flashcards = pack.flashcards.map((record): FlashcardItem => ({
+    ...record,
+    type: 'flashcard',
+  }));
+  const questions = pack.questions.map((record): QuestionItem => ({ ...record, type: 'question' }));
+  const drills = pack.drills.map((record): DrillItem => ({ ...record, type: 'drill' }));
+  const terms = pack.terms.map((record): TermItem => ({ ...record, type: 'term' }));
+  const metrics = pack.metrics.map((record): MetricItem => ({ ...record, type: 'metric' }));
+
+  const practiceQuestions = questions.filter(({ examFormId }) => examFormId === undefined);
+  const practiceItemsByMode = {
+    card: flashcards,
+    mcq: practiceQuestions.filter(({ caseStudyId }) => caseStudyId === undefined),
+    tf: drills,
+    match: terms.filter(({ matchable }) => matchable),
+  };
+  return {
+    pack,
+    domains: sortBy(pack.domains, ({ order }) => order),
+    domainById: createRecord(DOMAIN_IDS, (domainId) => findDomain(pack, domainId)),
+    topicByCode: new Map(pack.topics.map((topic) => [topic.code, topic])),
+    itemById: new Map(
+      [...flashcards, ...questions, ...drills, ...terms, ...metrics].map((item) => [item.id, item]),
+    ),
+    terms,
+    metrics,
+    questions,
+    practiceItems: Object.values(practiceItemsByMode).flat(),
+    practiceItemsByMode,
+    practiceCaseQuestions: practiceQuestions.filter(({ caseStudyId }) => caseStudyId !== undefined),
+    caseStudyById: new Map(pack.caseStudies.map((caseStudy) => [caseStudy.id, caseStudy])),
+    questionsByCaseStudyId: groupBy(questions, ({ caseStudyId }) => caseStudyId),
+  };
+}
+
+/** Returns the items of `itemIds` that the pack contains. Retired ids are ignored. */
+export function findItems(contentIndex: ContentIndex, itemIds: readonly string[]): ContentItem[] {
+  return itemIds
+    .map((itemId) => contentIndex.itemById.get(itemId))
+    .filter((item) => item !== undefined);
+}
+
+export function findCaseStudy(
+  contentIndex: ContentIndex,
+  question: QuestionItem,
+): CaseStudy | undefined {
+  return question.caseStudyId === undefined
+    ? undefined
+    : contentIndex.caseStudyById.get(question.caseStudyId);
+}
+
+export function filterByDomain<Item extends { domainId: DomainId }>(
+  items: Item[],
+  domainFilter: DomainFilter,
+): Item[] {
+  return domainFilter === 'all' ? items : items.filter(({ domainId }) => domainId === domainFilter);
+}
