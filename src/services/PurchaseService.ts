@@ -37,8 +37,9 @@ export interface PurchaseService {
   restore: () => Promise<RestoreResult>;
   getEntitlement: () => Promise<EntitlementResult>;
   /**
-   * Calls `listener` with late and out-of-band results, and before any transaction is finished.
-   * `listener` must save synchronously and accept duplicates. Returns the unsubscribe function.
+   * Calls `listener` with every store result, including late and out-of-band ones, before its
+   * transactions are finished. `listener` must save synchronously and accept duplicates. Returns
+   * the unsubscribe function.
    */
   subscribeToEntitlement: (listener: EntitlementListener) => () => void;
   openSubscriptionManagement: () => Promise<'opened' | 'failed'>;
