@@ -1,8 +1,10 @@
 const { readFileSync } = require('node:fs');
 
-/** Expo resolves asset paths against the project root, which here is dev/. */
-function rebaseAssetPath(_key, value) {
-  return typeof value === 'string' ? value.replace(/^\.\/assets\//, '../assets/') : value;
+/** Expo resolves asset and plugin paths against the project root, which here is dev/. */
+function rebaseRelativePath(_key, value) {
+  return typeof value === 'string' ? value.replace(/^\.\//, '../') : value;
 }
 
-module.exports = JSON.parse(readFileSync(require.resolve('../app.json'), 'utf8'), rebaseAssetPath);
+const rootConfigJson = readFileSync(require.resolve('../app.json'), 'utf8');
+
+module.exports = JSON.parse(rootConfigJson, rebaseRelativePath);
