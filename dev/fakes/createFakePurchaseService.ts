@@ -68,7 +68,7 @@ const INITIAL_STATE: FakeStoreState = {
   missingKind: null,
 };
 
-/** Returns a simulated app store that keeps its state in `storage`, so that it survives a reload. */
+/** Returns a simulated app store whose state is kept in `storage` and survives a reload. */
 export function createFakePurchaseService({
   clock,
   storage,

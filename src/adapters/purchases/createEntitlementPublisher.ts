@@ -6,7 +6,7 @@ import { getProductKind } from './productIds';
 
 export interface EntitlementPublisher {
   addListener: (listener: EntitlementListener) => () => void;
-  /** Calls the listeners, which save `entitlement`, then finishes `transactions` in the background. */
+  /** Calls the listeners, which save `entitlement`, then starts finishing `transactions`. */
   publishEntitlement: (entitlement: StoreEntitlement, transactions: Purchase[]) => void;
 }
 

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { applyTimeout } from './applyTimeout';
 import type { Offer } from './fetchOffers';
 
-/** Starts only after `requestPurchase` resolved empty, so that a lost event cannot block purchases. */
+/** Starts when `requestPurchase` resolves empty, so that a lost event cannot block purchases. */
 const OUTCOME_EVENT_TIMEOUT_MS = 5 * 60_000;
 
 interface OpenRequest {

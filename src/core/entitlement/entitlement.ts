@@ -49,7 +49,7 @@ export function applyCurrentTime(entitlement: Entitlement, nowMs: number): Entit
   };
 }
 
-/** An online result for all products replaces the cache, except for an unconfirmed lifetime absence. */
+/** An online result for all products replaces the cache; a lifetime absence must repeat. */
 function mergeAuthoritativeResult(
   entitlement: Entitlement,
   storeEntitlement: StoreEntitlement,

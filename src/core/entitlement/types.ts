@@ -55,6 +55,6 @@ export interface StoreEntitlement {
   isLifetimeRevoked: boolean;
   /** False when offline or unknown: the result may then come from the store's stale cache. */
   isOnline: boolean;
-  /** False when an owned product can be missing: in a purchase event, or a query right after one. */
+  /** False when an owned product can be missing: a purchase event, or a query just after one. */
   coversAllProducts: boolean;
 }
