@@ -4,8 +4,11 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Expo's global types widen the values of `process.env` to `any`.
+const environment: NodeJS.Dict<string> = process.env;
+
 function findChromiumOnPath(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories = (environment.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   ).find((candidatePath) => existsSync(candidatePath));
@@ -21,7 +24,7 @@ function findChromiumOnPath(): string {
 /** Returns Playwright options that launch CHROMIUM_PATH, or else the Chromium on PATH. */
 export function getChromiumLaunchOptions(): LaunchOptions {
   return {
-    executablePath: process.env.CHROMIUM_PATH ?? findChromiumOnPath(),
+    executablePath: environment.CHROMIUM_PATH ?? findChromiumOnPath(),
     args: [
       '--disable-background-networking',
       '--disable-component-update',
