@@ -12,6 +12,7 @@ import {
   type MetricEntry,
   type Question,
 } from '../../src/core/content/types';
+import { figureSchema } from './figureSchema';
 
 const MAX_TAB_LABEL_LENGTH = 14;
 
@@ -27,6 +28,7 @@ const entryFields = {
   definition: text,
   aliases: z.array(text),
   related: z.array(text).min(1),
+  figure: figureSchema.optional(),
 };
 
 const flashcardSchema = z.strictObject({
@@ -49,6 +51,7 @@ const questionSchema = z.strictObject({
   relatedEntryIds: z.array(text).min(1),
   caseStudyId: text.optional(),
   examFormId: text.optional(),
+  figure: figureSchema.optional(),
 }) satisfies z.ZodType<Question>;
 
 const drillSchema = z.strictObject({

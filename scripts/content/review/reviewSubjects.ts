@@ -47,7 +47,7 @@ function listBlindAnswerSubjects(pack: ContentPack): ReviewSubject[] {
   const questionSubjects = pack.questions.map((question) => {
     const subject = buildOptionsSubject(question);
     const caseStudy = pack.caseStudies.find(({ id }) => id === question.caseStudyId);
-    const figureText = 'figure' in question ? `\nFigure: ${JSON.stringify(question.figure)}` : '';
+    const figureText = question.figure ? `\nFigure: ${JSON.stringify(question.figure)}` : '';
     return {
       ...subject,
       context: caseStudy ? JSON.stringify([caseStudy.scenario, ...caseStudy.exhibits]) : '',
@@ -66,15 +66,16 @@ function listBlindAnswerSubjects(pack: ContentPack): ReviewSubject[] {
 function listFactCheckSubjects(pack: ContentPack): ReviewSubject[] {
   return [
     ...pack.flashcards.map(({ id, front, back, backDetail }) => ({ id, front, back, backDetail })),
-    ...pack.terms.map(({ id, term, aliases, definition, detail }) => ({
+    ...pack.terms.map(({ id, term, aliases, definition, detail, figure }) => ({
       id,
       term,
       aliases,
       definition,
       detail,
+      figure,
     })),
     ...pack.metrics.map(
-      ({ id, name, aliases, definition, formula, variables, example, exampleEquations }) => ({
+      ({
         id,
         name,
         aliases,
@@ -83,6 +84,17 @@ function listFactCheckSubjects(pack: ContentPack): ReviewSubject[] {
         variables,
         example,
         exampleEquations,
+        figure,
+      }) => ({
+        id,
+        name,
+        aliases,
+        definition,
+        formula,
+        variables,
+        example,
+        exampleEquations,
+        figure,
       }),
     ),
   ].map(({ id, ...fields }) => ({

@@ -1,3 +1,5 @@
+import type { Figure } from '../figures/types';
+
 export const DOMAIN_IDS = ['D1', 'D2', 'D3', 'D4', 'D5'] as const;
 export type DomainId = (typeof DOMAIN_IDS)[number];
 export type DomainFilter = DomainId | 'all';
@@ -47,6 +49,7 @@ export interface Question extends RecordFields {
   relatedEntryIds: string[];
   caseStudyId?: string;
   examFormId?: string;
+  figure?: Figure;
 }
 
 export interface Drill extends RecordFields {
@@ -65,6 +68,7 @@ export interface GlossaryTerm extends RecordFields {
   /** Terms whose meaning overlaps this one's. They never share a matching round. */
   synonymIds?: string[];
   matchable: boolean;
+  figure?: Figure;
 }
 
 export interface MetricEntry extends RecordFields {
@@ -77,6 +81,7 @@ export interface MetricEntry extends RecordFields {
   exampleEquations?: string[];
   aliases: string[];
   related: string[];
+  figure?: Figure;
 }
 
 export type ExhibitBlock =
