@@ -137,6 +137,12 @@ export default defineConfig(
     },
   },
   {
+    name: 'reducers',
+    files: ['src/state/**/*.ts'],
+    // State is serializable, so a reducer removes an entry by deleting its key from the draft.
+    rules: { '@typescript-eslint/no-dynamic-delete': 'off' },
+  },
+  {
     name: 'shipped code',
     files: SHIPPED_FILES,
     ignores: TEST_FILES,
