@@ -98,9 +98,22 @@ export function findCaseStudy(
     : contentIndex.caseStudyById.get(question.caseStudyId);
 }
 
+export function isInDomain(item: { domainId: DomainId }, domainFilter: DomainFilter): boolean {
+  return domainFilter === 'all' || item.domainId === domainFilter;
+}
+
 export function filterByDomain<Item extends { domainId: DomainId }>(
   items: Item[],
   domainFilter: DomainFilter,
 ): Item[] {
-  return domainFilter === 'all' ? items : items.filter(({ domainId }) => domainId === domainFilter);
+  return items.filter((item) => isInDomain(item, domainFilter));
+}
+
+/** Returns `items` in the order of the topic outline. */
+export function sortByTopic<Item extends { topic: string }>(
+  contentIndex: ContentIndex,
+  items: Item[],
+): Item[] {
+  const itemsByTopic = groupBy(items, ({ topic }) => topic);
+  return contentIndex.pack.topics.flatMap(({ code }) => itemsByTopic.get(code) ?? []);
 }

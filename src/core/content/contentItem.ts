@@ -1,10 +1,11 @@
+import type { SolutionStep } from '../calculations/types';
 import type { Drill, Flashcard, GlossaryTerm, MetricEntry, Question } from './types';
 
 export type FlashcardItem = Flashcard & { type: 'flashcard' };
 export type QuestionItem = Question & {
   type: 'question';
   /** Present on a generated calculation problem. */
-  solutionSteps?: { description: string; equation: string }[];
+  solutionSteps?: SolutionStep[];
 };
 export type DrillItem = Drill & { type: 'drill' };
 export type TermItem = GlossaryTerm & { type: 'term' };

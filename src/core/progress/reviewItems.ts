@@ -1,0 +1,43 @@
+import { sortBy } from '../collections';
+import { findItems } from '../content/contentIndex';
+import type { ContentItem } from '../content/contentItem';
+import type { StudyContext } from '../studyContext';
+import { createDuePredicate, isMissed } from './leitner';
+import { getItemProgress, listItemProgress } from './progressTable';
+
+/** Returns the missed items, latest first. */
+export function listMissedItems({ contentIndex, progress }: StudyContext): ContentItem[] {
+  const misses = sortBy(
+    listItemProgress(progress).filter(isMissed),
+    ({ lastSeenAt }) => lastSeenAt,
+  ).reverse();
+  return findItems(
+    contentIndex,
+    misses.map(({ itemId }) => itemId),
+  );
+}
+
+/** Returns the bookmarked items, latest first. */
+export function listBookmarkedItems({ contentIndex, bookmarks }: StudyContext): ContentItem[] {
+  const sortedBookmarks = sortBy(Object.values(bookmarks), ({ createdAt }) => createdAt).reverse();
+  return findItems(
+    contentIndex,
+    sortedBookmarks.map(({ itemId }) => itemId),
+  );
+}
+
+export function listDueItems({ contentIndex, progress, today }: StudyContext): ContentItem[] {
+  const isDue = createDuePredicate(today);
+  return contentIndex.practiceItems.filter(({ id }) => isDue(getItemProgress(progress, id)));
+}
+
+/** Returns each missed, due or bookmarked item once, including locked ones. */
+export function listReviewItems(context: StudyContext): ContentItem[] {
+  return [
+    ...new Set([
+      ...listMissedItems(context),
+      ...listDueItems(context),
+      ...listBookmarkedItems(context),
+    ]),
+  ];
+}
