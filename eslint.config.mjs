@@ -188,5 +188,11 @@ export default defineConfig(
       ],
     },
   },
+  {
+    name: 'reducers',
+    files: ['src/state/**/*.ts'],
+    // `delete` on an Immer draft is how a reducer removes a record.
+    rules: { '@typescript-eslint/no-dynamic-delete': 'off' },
+  },
   Object.entries(ALLOWED_LAYER_IMPORTS).map(createLayerConfig),
 );

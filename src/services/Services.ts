@@ -1,6 +1,7 @@
 import type { RandomSource } from '../core/random';
 import type { Clock } from './Clock';
 import type { FeedbackService } from './FeedbackService';
+import type { FileService } from './FileService';
 import type { StorageInstances } from './KeyValueStorage';
 import type { LifecycleService } from './LifecycleService';
 import type { PurchaseService } from './PurchaseService';
@@ -16,4 +17,5 @@ export interface Services {
   feedback: FeedbackService;
   lifecycle: LifecycleService;
   share: ShareService;
+  files: FileService;
 }

@@ -1,0 +1,40 @@
+import * as z from 'zod/mini';
+
+import { countSchema } from '../../core/schemas';
+import { SCHEMA_VERSION, type UserData } from '../../core/userData';
+import type { KeyValueStorage } from '../../services/KeyValueStorage';
+import { parseStoredValue, SCHEMA_VERSION_KEY, toRecordKey } from './storageFormat';
+
+const REVISION_KEY = 'revision';
+const USER_DATA_KEY = 'userData';
+
+/** Checks the outline only, so that one invalid record does not discard the others. */
+const collectionsSchema = z.record(z.string(), z.record(z.string(), z.unknown()));
+
+/** Writes `revision` last, so that an interruption never labels old data as new. */
+export function writeSnapshot(
+  storage: KeyValueStorage,
+  userData: UserData,
+  revision: number,
+): void {
+  storage.set(SCHEMA_VERSION_KEY, String(SCHEMA_VERSION));
+  storage.set(USER_DATA_KEY, JSON.stringify(userData));
+  storage.set(REVISION_KEY, String(revision));
+}
+
+/** Returns 0 when there is no snapshot. */
+export function readSnapshotRevision(storage: KeyValueStorage): number {
+  return parseStoredValue(countSchema, storage.getString(REVISION_KEY)) ?? 0;
+}
+
+/** Returns the JSON text of each record in the snapshot, by its key in the main storage. */
+export function readSnapshotRecords(storage: KeyValueStorage): Map<string, string> {
+  const collections = parseStoredValue(collectionsSchema, storage.getString(USER_DATA_KEY)) ?? {};
+  const records = new Map<string, string>();
+  for (const [collectionName, collection] of Object.entries(collections)) {
+    for (const [recordId, value] of Object.entries(collection)) {
+      records.set(toRecordKey(collectionName, recordId), JSON.stringify(value));
+    }
+  }
+  return records;
+}
