@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from 'react-native-paper';
+
+import type { IconName } from './Icon';
+import type { ColorName } from './theme/palettes';
+import { getFontStyle, useAppTheme } from './theme/theme';
+import { MIN_TARGET_SIZE, RADIUS } from './theme/tokens';
+
+interface TextButtonProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  color?: ColorName;
+  isDisabled?: boolean;
+}
+
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color = 'primary',
+  isDisabled = false,
+}: TextButtonProps): ReactNode {
+  const { palette, textScale } = useAppTheme();
+  return (
+    <Button
+      accessibilityLabel={label}
+      onPress={onPress}
+      icon={icon}
+      disabled={isDisabled}
+      textColor={palette[color]}
+      maxFontSizeMultiplier={1}
+      labelStyle={getFontStyle('toolbar', textScale)}
+      contentStyle={styles.content}
+      style={styles.button}
+    >
+      {label}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: RADIUS.control },
+  content: { minHeight: MIN_TARGET_SIZE },
+});
