@@ -1,0 +1,45 @@
+import { useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { createContentIndex } from '../core/content/contentIndex';
+import type { ContentPack } from '../core/content/types';
+import { DEFAULT_SETTINGS } from '../core/settings';
+import { NewerDataScreen } from '../screens/recovery/RecoveryScreens';
+import type { Services } from '../services/Services';
+import { createAppStore } from '../state/createAppStore';
+import { ContentIndexContext } from '../state/hooks';
+import { AppContent } from './AppContent';
+import { ThemeProvider } from './ThemeProvider';
+import { useAreFontsReady } from './useAreFontsReady';
+
+interface AppProps {
+  services: Services;
+  contentPack: ContentPack;
+}
+
+/** Reads its props once, when it mounts. */
+export function App({ services, contentPack }: AppProps): ReactNode {
+  const [contentIndex] = useState(() => createContentIndex(contentPack));
+  const [store] = useState(() => createAppStore({ ...services, contentIndex }));
+  // The splash screen stays until the first content appears.
+  if (!useAreFontsReady()) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {store ? (
+          <Provider store={store}>
+            <ContentIndexContext value={contentIndex}>
+              <AppContent />
+            </ContentIndexContext>
+          </Provider>
+        ) : (
+          <ThemeProvider theme={DEFAULT_SETTINGS.theme} textScale={DEFAULT_SETTINGS.textScale}>
+            <NewerDataScreen />
+          </ThemeProvider>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

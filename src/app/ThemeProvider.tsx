@@ -1,0 +1,27 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import type { Settings } from '../core/settings';
+import { Column } from '../ui/Stack';
+import { createTheme } from '../ui/theme/theme';
+
+interface ThemeProviderProps extends Pick<Settings, 'theme' | 'textScale'> {
+  children: ReactNode;
+}
+
+export function ThemeProvider({ theme, textScale, children }: ThemeProviderProps): ReactNode {
+  const systemScheme = useColorScheme();
+  const { fontScale } = useWindowDimensions();
+  const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
+  const appTheme = createTheme(isDark, fontScale * textScale);
+  return (
+    <PaperProvider theme={appTheme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Column isFlexible style={{ backgroundColor: appTheme.palette.background }}>
+        {children}
+      </Column>
+    </PaperProvider>
+  );
+}

@@ -1,0 +1,5 @@
+export interface TextDocument {
+  title: string;
+  notice?: string;
+  sections: { heading: string; text: string }[];
+}

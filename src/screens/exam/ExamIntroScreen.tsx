@@ -1,0 +1,107 @@
+import { useState, type ReactNode } from 'react';
+
+import { getTimeLimitMs, MS_PER_EXAM_QUESTION } from '../../core/exam/examFormat';
+import { getExamFormId } from '../../core/exam/examRequest';
+import { countExamQuestions } from '../../core/exam/examSelection';
+import type { ExamAttempt } from '../../core/exam/types';
+import { formatDuration } from '../../core/format';
+import { selectActiveExam, selectIsRetake } from '../../state/exam/examSelectors';
+import { startExam } from '../../state/exam/examThunks';
+import { useAppDispatch, useAppSelector, useContentIndex } from '../../state/hooks';
+import { Button } from '../../ui/Button';
+import { StatsCard } from '../../ui/indicators/StatsCard';
+import { ListCard } from '../../ui/lists/ListCard';
+import { ListRow } from '../../ui/lists/ListRow';
+import { Notice } from '../../ui/Notice';
+import { useAppNavigation, type ScreenProps } from '../navigation';
+import { Page } from '../shared/Page';
+import { useGuardedHandler } from '../shared/useGuardedHandler';
+import { ActiveExamRow } from './ActiveExamRow';
+import { SubmitExamDialog } from './attempt/SubmitExamDialog';
+import { getExamTitle } from './examTitle';
+
+function UnfinishedExam({ attempt }: { attempt: ExamAttempt }): ReactNode {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      <Notice
+        tone="warning"
+        message="Finish or submit your current exam first."
+        action={{ label: 'Submit it', onPress: () => setIsDialogOpen(true) }}
+      />
+      <ListCard>
+        <ActiveExamRow attempt={attempt} />
+      </ListCard>
+      {isDialogOpen && (
+        <SubmitExamDialog attempt={attempt} onDismiss={() => setIsDialogOpen(false)} />
+      )}
+    </>
+  );
+}
+
+export function ExamIntroScreen({ route }: ScreenProps<'ExamIntro'>): ReactNode {
+  const { request } = route.params;
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const contentIndex = useContentIndex();
+  const activeExam = useAppSelector(selectActiveExam);
+  const isRetake = useAppSelector((state) => selectIsRetake(state, getExamFormId(request)));
+  // The exam that this screen starts is not in its way while the transition runs.
+  const [startedAttemptId, setStartedAttemptId] = useState<string>();
+  const unfinishedExam = activeExam?.id === startedAttemptId ? undefined : activeExam;
+  const questionCount = countExamQuestions(contentIndex, request);
+
+  const handleStart = useGuardedHandler(() => {
+    const attemptId = dispatch(startExam(request));
+    setStartedAttemptId(attemptId);
+    if (attemptId === undefined) navigation.navigate('Paywall', {});
+    else navigation.replace('Exam', { attemptId });
+  });
+
+  return (
+    <Page
+      title={getExamTitle(contentIndex, getExamFormId(request))}
+      footer={
+        <Button
+          label="Start exam"
+          isDisabled={unfinishedExam !== undefined}
+          onPress={handleStart}
+        />
+      }
+    >
+      {unfinishedExam && <UnfinishedExam attempt={unfinishedExam} />}
+      {isRetake && (
+        <Notice message="You have seen these questions, so this attempt is marked as a retake." />
+      )}
+      <StatsCard
+        stats={[
+          { label: 'Questions', value: questionCount },
+          { label: 'Time limit', value: formatDuration(getTimeLimitMs(questionCount)) },
+          { label: 'Per question', value: formatDuration(MS_PER_EXAM_QUESTION) },
+        ]}
+      />
+      <ListCard>
+        <ListRow
+          icon="eye-off-outline"
+          title="No feedback until the end"
+          subtitle="Change answers, flag questions and strike out options as you go."
+        />
+        <ListRow
+          icon="book-open-page-variant-outline"
+          title="Open book"
+          subtitle="Use the reference or your own books while the clock runs."
+        />
+        <ListRow
+          icon="timer-outline"
+          title="Only Pause stops the clock"
+          subtitle="It runs while the phone is locked. At zero, the exam is submitted."
+        />
+        <ListRow
+          icon="check-all"
+          title="Answer everything"
+          subtitle="A wrong answer costs no more than a blank one."
+        />
+      </ListCard>
+    </Page>
+  );
+}

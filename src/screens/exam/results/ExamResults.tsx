@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+
+import { hasTimedOut } from '../../../core/exam/examClock';
+import { scoreQuestions } from '../../../core/exam/examResults';
+import type { ExamAttempt } from '../../../core/exam/types';
+import { formatDuration, formatPercent } from '../../../core/format';
+import { useContentIndex } from '../../../state/hooks';
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { ScoreHeader } from '../../../ui/indicators/ScoreHeader';
+import { StatsCard } from '../../../ui/indicators/StatsCard';
+import { ScreenFooter } from '../../../ui/layout/ScreenBars';
+import { ScreenBody } from '../../../ui/layout/ScreenBody';
+import { Notice } from '../../../ui/Notice';
+import { useAppNavigation } from '../../navigation';
+import { BackHeader } from '../../shared/BackHeader';
+import { getExamTitle } from '../examTitle';
+import { ChangedAnswers, DomainScores, FormatScores, TopicScores } from './ResultSections';
+
+export function ExamResults({ attempt }: { attempt: ExamAttempt }): ReactNode {
+  const navigation = useAppNavigation();
+  const title = getExamTitle(useContentIndex(), attempt.examFormId);
+  const { questions, stopwatch } = attempt;
+  const { correctCount, totalCount } = scoreQuestions(questions);
+  const visitedCount = questions.filter(({ msTaken }) => msTaken > 0).length;
+  return (
+    <>
+      <BackHeader isModal />
+      <ScreenBody>
+        <ScoreHeader
+          title={`${title} results`}
+          tone="primary"
+          correctCount={correctCount}
+          totalCount={totalCount}
+        />
+        {hasTimedOut(attempt) && (
+          <Notice
+            tone="warning"
+            icon="timer-alert-outline"
+            message="Time ran out, so the exam was submitted for you."
+          />
+        )}
+        {attempt.isRetake && (
+          <Notice message="This was a retake. Familiar questions raise a score." />
+        )}
+        <StatsCard
+          stats={[
+            { label: 'Score', value: formatPercent(correctCount, totalCount) },
+            { label: 'Time used', value: formatDuration(stopwatch.accumulatedMs) },
+            {
+              label: 'Per question',
+              value: formatDuration(stopwatch.accumulatedMs / Math.max(1, visitedCount)),
+            },
+          ]}
+        />
+        <DomainScores questions={questions} />
+        <FormatScores questions={questions} />
+        <ChangedAnswers questions={questions} />
+        <TopicScores questions={questions} />
+        <AppText variant="caption" color="secondaryText" align="center">
+          The real exam reports a scaled score, so no percentage here is a pass or a fail.
+        </AppText>
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label="Review answers"
+          onPress={() =>
+            navigation.navigate('ExamReview', {
+              attemptId: attempt.id,
+              filter: correctCount < totalCount ? 'missed' : 'all',
+            })
+          }
+        />
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+
+import { selectIsPremium } from '../../state/entitlement/entitlementSlice';
+import { useAppSelector } from '../../state/hooks';
+import { Button } from '../../ui/Button';
+import { FeaturedCard } from '../../ui/FeaturedCard';
+import { Icon } from '../../ui/Icon';
+import { TextButton } from '../../ui/TextButton';
+import { useAppNavigation } from '../navigation';
+import { SessionSetupSheet } from '../study/SessionSetupSheet';
+
+export function AllMasteredCard(): ReactNode {
+  const navigation = useAppNavigation();
+  const isPremium = useAppSelector(selectIsPremium);
+  const [isSetupOpen, setIsSetupOpen] = useState(false);
+  return (
+    <FeaturedCard
+      overline="Suggested next"
+      title={isPremium ? 'Everything is mastered' : 'All free items mastered'}
+      description={
+        isPremium
+          ? 'Review keeps it fresh until exam day'
+          : 'Keep them fresh, or unlock the rest of the bank'
+      }
+      indicator={<Icon name="trophy-outline" color="featuredAccent" size={56} />}
+    >
+      <Button
+        variant="featured"
+        icon="refresh"
+        label="Review"
+        onPress={() => setIsSetupOpen(true)}
+      />
+      {!isPremium && (
+        <TextButton
+          color="featuredAccent"
+          label="See Premium"
+          onPress={() => navigation.navigate('Paywall', {})}
+        />
+      )}
+      {isSetupOpen && (
+        <SessionSetupSheet
+          mode="review"
+          initialDomainFilter="all"
+          onDismiss={() => setIsSetupOpen(false)}
+        />
+      )}
+    </FeaturedCard>
+  );
+}

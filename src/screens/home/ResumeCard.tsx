@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { selectActiveExam } from '../../state/exam/examSelectors';
+import { useAppSelector } from '../../state/hooks';
+import { selectActiveSession } from '../../state/study/studySelectors';
+import { ListCard } from '../../ui/lists/ListCard';
+import { ListRow } from '../../ui/lists/ListRow';
+import { ActiveExamRow } from '../exam/ActiveExamRow';
+import { getSessionTitle } from '../shared/studyModes';
+import { useResumeSession } from '../shared/useResumeSession';
+
+/** Renders nothing without an unfinished session or exam. */
+export function ResumeCard(): ReactNode {
+  const resumeSession = useResumeSession();
+  const session = useAppSelector(selectActiveSession);
+  const exam = useAppSelector(selectActiveExam);
+  return (
+    <ListCard>
+      {exam && <ActiveExamRow attempt={exam} />}
+      {session && (
+        <ListRow
+          icon="history"
+          title="Resume"
+          subtitle={`${getSessionTitle(session)} · ${session.answers.length} of ${session.items.length} answered`}
+          onPress={resumeSession}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { formatPercent } from '../../core/format';
+import { createQuickDraft, QUICK_SESSION_LENGTH } from '../../core/session/sessionDrafts';
+import { useContentSelector } from '../../state/hooks';
+import { selectSuggestedDomain } from '../../state/study/studySelectors';
+import { Button } from '../../ui/Button';
+import { FeaturedCard } from '../../ui/FeaturedCard';
+import { ProgressRing } from '../../ui/indicators/ProgressRing';
+import { useStartSession } from '../shared/useStartSession';
+import { AllMasteredCard } from './AllMasteredCard';
+
+export function SuggestionCard(): ReactNode {
+  const startSession = useStartSession();
+  const suggestion = useContentSelector(selectSuggestedDomain);
+  if (!suggestion) return <AllMasteredCard />;
+
+  const { domain, itemCount, masteredCount, learningCount } = suggestion;
+  const weightText = `${formatPercent(domain.weight, 1)} of the exam`;
+  return (
+    <FeaturedCard
+      overline="Suggested next"
+      title={domain.name}
+      description={
+        learningCount === 0
+          ? `${weightText}, and where you have the most to gain`
+          : `${weightText}\n${masteredCount} mastered · ${learningCount} learning`
+      }
+      indicator={
+        <ProgressRing
+          size="small"
+          tone="featured"
+          part={masteredCount}
+          total={itemCount}
+          value={formatPercent(masteredCount, itemCount)}
+          caption="mastered"
+        />
+      }
+    >
+      <Button
+        variant="featured"
+        icon="play"
+        label={`Quick session · ${QUICK_SESSION_LENGTH} items`}
+        onPress={() => startSession(createQuickDraft)}
+      />
+    </FeaturedCard>
+  );
+}

@@ -1,0 +1,101 @@
+import { useRef, useState, type ReactNode } from 'react';
+
+import { groupBy } from '../../core/collections';
+import { getEntryInitial } from '../../core/content/alphabet';
+import { isInDomain } from '../../core/content/contentIndex';
+import type { ReferenceEntry } from '../../core/content/contentItem';
+import type { DomainFilter } from '../../core/content/types';
+import { useContentSelector } from '../../state/hooks';
+import { selectReferenceSearchIndex } from '../../state/searchSelectors';
+import { SearchField } from '../../ui/controls/SearchField';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import { IconButton } from '../../ui/IconButton';
+import { ScreenControls } from '../../ui/layout/ScreenBars';
+import { VirtualList, type VirtualListHandle } from '../../ui/lists/VirtualList';
+import { Column, Row } from '../../ui/Stack';
+import { NoMatches } from '../shared/NoMatches';
+import { useSearch } from '../shared/useSearch';
+import { EntryRow } from './EntryRow';
+import { LetterIndexSheet } from './LetterIndexSheet';
+
+type EntryType = ReferenceEntry['type'];
+
+const SEGMENTS: { value: EntryType; title: string }[] = [
+  { value: 'term', title: 'Glossary' },
+  { value: 'metric', title: 'Models & Metrics' },
+];
+
+/** The search field, the two segments and the list: A–Z without a query, by relevance with one. */
+export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter }): ReactNode {
+  const { query, setQuery, resultsQuery, results } = useSearch(
+    useContentSelector(selectReferenceSearchIndex),
+  );
+  const [preferredType, setPreferredType] = useState<EntryType>('term');
+  const [isLetterIndexOpen, setIsLetterIndexOpen] = useState(false);
+  const listRef = useRef<VirtualListHandle>(null);
+
+  const domainResults = results.filter(({ item }) => isInDomain(item, domainFilter));
+  const resultsByType = groupBy(domainResults, ({ item }) => item.type);
+  // When only the other segment has results, it is the one shown.
+  const shownType = resultsByType.has(preferredType)
+    ? preferredType
+    : (domainResults[0]?.item.type ?? preferredType);
+  const shownResults = resultsByType.get(shownType) ?? [];
+  const isSearching = resultsQuery !== '';
+  const letterGroups = isSearching
+    ? []
+    : [...groupBy(shownResults, ({ item }) => getEntryInitial(item))];
+  const choices = SEGMENTS.map(({ value, title }) => ({
+    value,
+    label: `${title} · ${resultsByType.get(value)?.length ?? 0}`,
+  }));
+
+  function scrollToLetter(letter: string): void {
+    setIsLetterIndexOpen(false);
+    listRef.current?.scrollToHeading(letter);
+  }
+
+  return (
+    <>
+      <ScreenControls>
+        <Row>
+          <Column isFlexible>
+            <SearchField label="Search reference" query={query} onChange={setQuery} />
+          </Column>
+          {!isSearching && (
+            <IconButton
+              isFilled
+              icon="sort-alphabetical-variant"
+              label="Jump to a letter"
+              onPress={() => setIsLetterIndexOpen(true)}
+            />
+          )}
+        </Row>
+        <SegmentedControl
+          label="Reference section"
+          choices={choices}
+          selectedValue={shownType}
+          onSelect={setPreferredType}
+        />
+      </ScreenControls>
+      {shownResults.length === 0 ? (
+        <NoMatches onShowAll={() => setQuery('')} />
+      ) : (
+        <VirtualList
+          ref={listRef}
+          rows={isSearching ? shownResults : letterGroups.flat(2)}
+          getRowKey={({ item }) => item.id}
+          renderRow={(result) => <EntryRow result={result} query={resultsQuery} />}
+          scrollResetKey={shownType + resultsQuery}
+        />
+      )}
+      {isLetterIndexOpen && (
+        <LetterIndexSheet
+          letters={letterGroups.map(([letter]) => letter)}
+          onSelect={scrollToLetter}
+          onDismiss={() => setIsLetterIndexOpen(false)}
+        />
+      )}
+    </>
+  );
+}

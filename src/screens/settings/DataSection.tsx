@@ -1,0 +1,84 @@
+import { useState, type ReactNode } from 'react';
+
+import { showToast } from '../../state/feedback';
+import { useAppDispatch } from '../../state/hooks';
+import {
+  exportBackup,
+  pickBackup,
+  resetProgress,
+  type PickBackupResult,
+} from '../../state/userData';
+import { SectionHeading } from '../../ui/layout/Headings';
+import { ListCard } from '../../ui/lists/ListCard';
+import { ListRow } from '../../ui/lists/ListRow';
+import { AppDialog } from '../../ui/overlays/AppDialog';
+import { useGuardedHandler } from '../shared/useGuardedHandler';
+import { ImportDialog } from './ImportDialog';
+
+export function DataSection(): ReactNode {
+  const dispatch = useAppDispatch();
+  const [dialog, setDialog] = useState<'reset' | 'exportFailed' | null>(null);
+  const [pickResult, setPickResult] = useState<PickBackupResult | null>(null);
+
+  async function handleExport(): Promise<void> {
+    if ((await dispatch(exportBackup())) === 'failed') setDialog('exportFailed');
+  }
+
+  function handleReset(): void {
+    setDialog(null);
+    dispatch(resetProgress());
+    dispatch(showToast('success', 'Progress reset'));
+  }
+
+  // The platform rejects a second share sheet or picker while the first is opening.
+  const startExport = useGuardedHandler(() => void handleExport());
+  const startImport = useGuardedHandler(() => void dispatch(pickBackup()).then(setPickResult));
+
+  return (
+    <>
+      <SectionHeading title="Your data" />
+      <ListCard>
+        <ListRow
+          icon="export-variant"
+          title="Export backup"
+          subtitle="Save your progress as one file"
+          onPress={startExport}
+        />
+        <ListRow
+          icon="tray-arrow-down"
+          title="Import backup"
+          subtitle="From this or another phone"
+          onPress={startImport}
+        />
+        <ListRow
+          icon="delete-outline"
+          tone="error"
+          title="Reset progress"
+          onPress={() => setDialog('reset')}
+        />
+      </ListCard>
+      {pickResult && <ImportDialog result={pickResult} onDismiss={() => setPickResult(null)} />}
+      {dialog === 'exportFailed' && (
+        <AppDialog
+          title="Could not export"
+          message="The backup file could not be created. Free some storage space and try again."
+          dismissLabel="OK"
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+      {dialog === 'reset' && (
+        <AppDialog
+          title="Reset all progress?"
+          message="This deletes your answers, sessions, exam attempts and bookmarks, and cannot be undone. Premium and your settings stay."
+          confirmation={{
+            label: 'Delete my progress',
+            variant: 'destructive',
+            onPress: handleReset,
+          }}
+          dismissLabel="Cancel"
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+
+import { MAX_BACKUP_MEGABYTES, type Backup } from '../../core/backup';
+import { formatCount, formatDate } from '../../core/format';
+import type { UserData } from '../../core/userData';
+import { showToast } from '../../state/feedback';
+import { useAppDispatch } from '../../state/hooks';
+import { userDataReplaced } from '../../state/sharedActions';
+import type { PickBackupResult } from '../../state/userData';
+import { Notice } from '../../ui/Notice';
+import { AppDialog } from '../../ui/overlays/AppDialog';
+
+const REFUSAL_CAUSES = {
+  empty: 'The file is empty.',
+  truncated: 'The file is cut short or damaged. Export or download it again.',
+  foreign: 'The file is not a backup from this app.',
+  newerVersion: 'The backup is from a newer version of the app. Update the app first.',
+  invalidValue: 'The backup has an invalid value.',
+  tooLarge: `The file is larger than ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`,
+  unreadable:
+    'The file could not be read as text. Save the backup to this phone and choose it again.',
+};
+
+function describeUserData({ progress, dailyActivity, examAttempts, bookmarks }: UserData): string {
+  return [
+    formatCount(Object.keys(progress).length, 'answered item'),
+    formatCount(Object.keys(dailyActivity).length, 'study day'),
+    formatCount(Object.keys(examAttempts).length, 'mock exam'),
+    formatCount(Object.keys(bookmarks).length, 'bookmark'),
+  ].join(', ');
+}
+
+function ImportConfirmation({
+  backup,
+  onDismiss,
+}: {
+  backup: Backup;
+  onDismiss: () => void;
+}): ReactNode {
+  const dispatch = useAppDispatch();
+
+  function handleImport(): void {
+    onDismiss();
+    dispatch(userDataReplaced(backup.userData));
+    dispatch(showToast('success', 'Backup imported'));
+  }
+
+  return (
+    <AppDialog
+      title="Import this backup?"
+      message={`It is from ${formatDate(new Date(backup.exportedAt))} and holds ${describeUserData(backup.userData)}.`}
+      confirmation={{ label: 'Replace my data', variant: 'destructive', onPress: handleImport }}
+      dismissLabel="Cancel"
+      onDismiss={onDismiss}
+    >
+      <Notice
+        tone="warning"
+        icon="alert-outline"
+        message="It replaces all progress and settings on this phone. Premium is not affected."
+      />
+    </AppDialog>
+  );
+}
+
+/** Asks before importing a valid backup, or names the reason why the picked file was refused. */
+export function ImportDialog({
+  result,
+  onDismiss,
+}: {
+  result: PickBackupResult;
+  onDismiss: () => void;
+}): ReactNode {
+  if (result.status === 'valid')
+    return <ImportConfirmation backup={result.backup} onDismiss={onDismiss} />;
+  if (result.status === 'cancelled') return null;
+  return (
+    <AppDialog
+      title="Could not import"
+      message={`${REFUSAL_CAUSES[result.status]} Nothing was changed.`}
+      dismissLabel="OK"
+      onDismiss={onDismiss}
+    >
+      {result.status === 'invalidValue' && (
+        <Notice tone="warning" message={`Field: ${result.path}`} />
+      )}
+    </AppDialog>
+  );
+}

@@ -1,0 +1,33 @@
+import { useDeferredValue, useEffect, useState } from 'react';
+
+import type { ContentItem } from '../../core/content/contentItem';
+import type { SearchIndex, SearchResult } from '../../core/search/searchIndex';
+
+/** Lets the screen's opening transition finish before indexing starts. */
+const FIRST_CHUNK_DELAY_MS = 300;
+
+interface Search<Item extends ContentItem> {
+  query: string;
+  setQuery: (query: string) => void;
+  /** The query that `results` belong to. It follows `query` after the keystroke has painted. */
+  resultsQuery: string;
+  results: SearchResult<Item>[];
+}
+
+export function useSearch<Item extends ContentItem>(searchIndex: SearchIndex<Item>): Search<Item> {
+  const [query, setQuery] = useState('');
+  const resultsQuery = useDeferredValue(query.trim());
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function scheduleChunk(delayMs: number): void {
+      timer = setTimeout(() => {
+        if (searchIndex.indexNextChunk()) scheduleChunk(0);
+      }, delayMs);
+    }
+    scheduleChunk(FIRST_CHUNK_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [searchIndex]);
+
+  return { query, setQuery, resultsQuery, results: searchIndex.searchItems(resultsQuery) };
+}

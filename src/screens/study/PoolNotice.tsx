@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { formatCount } from '../../core/format';
+import { getMinimumPoolSize, type StudyMode } from '../../core/selection/studyPool';
+import { Notice } from '../../ui/Notice';
+import { STUDY_MODE_DETAILS } from '../shared/studyModes';
+
+interface Pool {
+  mode: StudyMode;
+  length: number;
+  poolCount: number;
+  accessibleCount: number;
+}
+
+function describePool({ mode, length, poolCount, accessibleCount }: Pool): string | undefined {
+  const { itemNoun } = STUDY_MODE_DETAILS[mode];
+  const minimumCount = getMinimumPoolSize(mode);
+  if (mode === 'review' && poolCount === 0) {
+    return 'Nothing to review yet. Items come here when you miss them, bookmark them or they fall due.';
+  }
+  if (accessibleCount < minimumCount) {
+    return `This needs at least ${formatCount(minimumCount, `unlocked ${itemNoun}`)}. Choose another domain.`;
+  }
+  if (accessibleCount >= length) return undefined;
+  if (accessibleCount < poolCount) {
+    return `This session has ${formatCount(accessibleCount, `free ${itemNoun}`)}. Premium adds ${poolCount - accessibleCount} more.`;
+  }
+  return `This session has ${formatCount(accessibleCount, itemNoun)}, all that there are.`;
+}
+
+/** Says, before Start, when the pool is too small for `length`. */
+export function PoolNotice({ onUnlock, ...pool }: Pool & { onUnlock: () => void }): ReactNode {
+  const message = describePool(pool);
+  if (message === undefined) return null;
+  return (
+    <Notice
+      message={message}
+      action={
+        pool.accessibleCount < pool.poolCount ? { label: 'Unlock', onPress: onUnlock } : undefined
+      }
+    />
+  );
+}
