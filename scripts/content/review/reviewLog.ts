@@ -1,9 +1,8 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import type { CognitiveLevel, ContentPack } from '../../../src/core/content/types';
 import { CONTENT_DIRECTORY, readJsonFile } from '../contentFiles';
-import { writeFormattedFile } from '../writeFormattedFile';
 import {
   getSubjectHash,
   listReviewSubjects,
@@ -11,7 +10,7 @@ import {
   type ReviewSubject,
 } from './reviewSubjects';
 
-const REVIEW_DIRECTORY = path.join(CONTENT_DIRECTORY, 'reviews');
+export const REVIEW_DIRECTORY = path.join(CONTENT_DIRECTORY, 'reviews');
 
 export interface ReviewResult {
   id: string;
@@ -34,14 +33,6 @@ export function readReviewRuns(pass: ReviewPass): ReviewRun[] {
     .filter((fileName) => fileName.startsWith(pass))
     .map((fileName) => readJsonFile(path.join(REVIEW_DIRECTORY, fileName)) as ReviewRun)
     .sort((first, second) => first.recordedAt.localeCompare(second.recordedAt));
-}
-
-export async function writeReviewRun(run: ReviewRun): Promise<void> {
-  const filePath = path.join(REVIEW_DIRECTORY, `${run.pass}.${run.name}.json`);
-  if (existsSync(filePath)) {
-    throw new Error(`name must be unused for pass ${run.pass}, received ${run.name}`);
-  }
-  await writeFormattedFile(filePath, JSON.stringify(run));
 }
 
 /** Returns the subjects whose current revision was not agreed in its latest review. */

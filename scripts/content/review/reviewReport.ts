@@ -2,12 +2,25 @@ import type { ContentPack } from '../../../src/core/content/types';
 import { listPendingSubjects, readReviewRuns, type ReviewResult } from './reviewLog';
 import type { ReviewPass } from './reviewSubjects';
 
-export function formatOutcomeShare(
-  results: ReviewResult[],
-  outcome: ReviewResult['outcome'],
-): string {
-  const count = results.filter((result) => result.outcome === outcome).length;
-  return `${count} of ${results.length} ${outcome} (${((100 * count) / results.length).toFixed(1)}%)`;
+function formatShare(count: number, total: number, label: string): string {
+  return `${count} of ${total} ${label} (${((100 * count) / total).toFixed(1)}%)`;
+}
+
+function formatOutcomeShare(results: ReviewResult[], outcome: ReviewResult['outcome']): string {
+  return formatShare(
+    results.filter((result) => result.outcome === outcome).length,
+    results.length,
+    outcome,
+  );
+}
+
+/** Formats the share of answers that equal the key, whether or not they were flagged. */
+export function formatScore(results: ReviewResult[]): string {
+  return formatShare(
+    results.filter(({ outcome }) => outcome !== 'disagreed').length,
+    results.length,
+    'equal the key',
+  );
 }
 
 function formatPassSummary(pass: ReviewPass, pack: ContentPack): string {
@@ -30,7 +43,7 @@ export function formatReviewReport(pack: ContentPack): string {
     formatPassSummary('blind-answer', pack),
     formatPassSummary('fact-check', pack),
     ...readReviewRuns('options-only').map(
-      ({ name, results }) => `options-only, ${name}: ${formatOutcomeShare(results, 'agreed')}`,
+      ({ name, results }) => `options-only, ${name}: ${formatScore(results)}`,
     ),
   ].join('\n');
 }

@@ -10,10 +10,11 @@ import { shuffle } from 'simple-statistics';
 import { z } from 'zod';
 
 import { readContentPack } from '../contentFiles';
-import { listPendingSubjects, writeReviewRun } from './reviewLog';
-import { formatOutcomeShare, formatReviewReport } from './reviewReport';
+import { listPendingSubjects } from './reviewLog';
+import { formatReviewReport, formatScore } from './reviewReport';
 import { formatReviewSheet, scoreAnswerLine } from './reviewSheet';
 import { getSubjectHash, listReviewSubjects, REVIEW_PASSES } from './reviewSubjects';
+import { writeReviewRun } from './writeReviewRun';
 
 const OPTIONS_ONLY_SAMPLE_SIZE = 100;
 const passSchema = z.enum(REVIEW_PASSES);
@@ -38,11 +39,10 @@ async function recordAnswers(commandArguments: string[]): Promise<void> {
   const results = answerLines.map((line) => scoreAnswerLine(line, subjectsByHash));
   await writeReviewRun({ name, pass, recordedAt: new Date().toISOString(), results });
 
-  console.log(formatOutcomeShare(results, 'agreed'));
+  console.log(formatScore(results));
   // A key that the options-only reviewer found is the defect; in the other passes, any other outcome is.
-  const defects = results.filter(
-    ({ outcome }) => (outcome === 'agreed') === (pass === 'options-only'),
-  );
+  const expectedOutcome = pass === 'options-only' ? 'disagreed' : 'agreed';
+  const defects = results.filter(({ outcome }) => outcome !== expectedOutcome);
   for (const { id, outcome, note = '' } of defects) console.log(id, outcome, note);
 }
 
