@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { COLLECTION_NAMES, CONTENT_DIRECTORY, listCollectionFiles } from './contentFiles';
-import { writeFormattedFile } from './writeFormattedFile';
+import { writeFormattedFile } from '../writeFormattedFile';
 
 function toIdentifier(filePath: string): string {
   return filePath

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { writeFormattedFile } from '../writeFormattedFile';
+import { writeFormattedFile } from '../../writeFormattedFile';
 import { REVIEW_DIRECTORY, type ReviewRun } from './reviewLog';
 
 export async function writeReviewRun(run: ReviewRun): Promise<void> {
