@@ -1,5 +1,7 @@
+import { sum } from 'simple-statistics';
 import * as z from 'zod/mini';
 
+import { formatCount, formatDate } from './format';
 import { parseJson } from './parseJson';
 import { timestampSchema } from './schemas';
 import { SCHEMA_VERSION, userDataSchema, type UserData } from './userData';
@@ -46,10 +48,31 @@ export function parseBackup(fileText: string): BackupParseResult {
 
   const header = headerSchema.safeParse(value);
   if (!header.success) return { status: 'foreign' };
-  if (Number(header.data.schemaVersion) > SCHEMA_VERSION) return { status: 'newerVersion' };
+  const { schemaVersion } = header.data;
+  if (typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION)
+    return { status: 'newerVersion' };
 
   const backup = backupSchema.safeParse(value);
   if (!backup.success)
     return { status: 'invalidValue', path: backup.error.issues[0]?.path.join('.') ?? '' };
   return { status: 'valid', backup: backup.data };
+}
+
+/** Returns the sentence that tells the user the date and the contents of a backup. */
+export function describeBackup({ exportedAt, userData }: Backup): string {
+  const countByNoun = {
+    'answered item': Object.keys(userData.progress).length,
+    calculation: sum(
+      Object.values(userData.calculationProgress).map(({ answerCount }) => answerCount),
+    ),
+    'study day': Object.keys(userData.dailyActivity).length,
+    'mock exam': Object.keys(userData.examAttempts).length,
+    bookmark: Object.keys(userData.bookmarks).length,
+    'study plan': userData.settings.dailyMinutes === null ? 0 : 1,
+  };
+  const contents = Object.entries(countByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun));
+  const contentsText = contents.length > 0 ? contents.join(', ') : 'no progress';
+  return `It is from ${formatDate(new Date(exportedAt))} and holds ${contentsText}.`;
 }

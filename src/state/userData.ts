@@ -2,6 +2,7 @@ import {
   MAX_BACKUP_BYTES,
   parseBackup,
   serializeBackup,
+  type Backup,
   type BackupParseResult,
 } from '../core/backup';
 import { listItemProgress } from '../core/progress/progressTable';
@@ -9,6 +10,8 @@ import { toLocalDate, toTimestamp } from '../core/time';
 import { createEmptyUserData, type UserData } from '../core/userData';
 import type { PickFileResult } from '../services/FileService';
 import type { ShareResult } from '../services/ShareService';
+import { showToast } from './feedback';
+import { selectStorageStatus } from './persistence/storageStatusSlice';
 import { userDataReplaced } from './sharedActions';
 import type { AppThunk, RootState } from './types';
 
@@ -21,16 +24,25 @@ export function selectUserData({ study, examAttempts, bookmarks, settings }: Roo
   return { ...study, progress, examAttempts, bookmarks, settings };
 }
 
+/** Shows `successMessage` only when `userData` is saved. Otherwise the storage banner reports the failure. */
+function replaceUserData(userData: UserData, successMessage: string): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(userDataReplaced(userData));
+    if (!selectStorageStatus(getState()).hasUnsavedChanges)
+      dispatch(showToast('success', successMessage));
+  };
+}
+
 /** Deletes all user data except the settings. */
 export function resetProgress(): AppThunk {
   return (dispatch, getState) => {
-    dispatch(
-      userDataReplaced({
-        ...createEmptyUserData(),
-        settings: { ...getState().settings, lastSessionId: null },
-      }),
-    );
+    const settings = { ...getState().settings, lastSessionId: null };
+    dispatch(replaceUserData({ ...createEmptyUserData(), settings }, 'Progress reset'));
   };
+}
+
+export function importBackup(backup: Backup): AppThunk {
+  return replaceUserData(backup.userData, 'Backup imported');
 }
 
 export function exportBackup(): AppThunk<Promise<ShareResult>> {

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { showToast } from '../../state/feedback';
 import { useAppDispatch } from '../../state/hooks';
 import {
   exportBackup,
@@ -12,13 +11,19 @@ import { SectionHeading } from '../../ui/layout/Headings';
 import { ListCard } from '../../ui/lists/ListCard';
 import { ListRow } from '../../ui/lists/ListRow';
 import { AppDialog } from '../../ui/overlays/AppDialog';
-import { useGuardedHandler } from '../shared/useGuardedHandler';
+import { useExclusiveAction } from '../shared/useExclusiveAction';
 import { ImportDialog } from './ImportDialog';
 
 export function DataSection(): ReactNode {
   const dispatch = useAppDispatch();
   const [dialog, setDialog] = useState<'reset' | 'exportFailed' | null>(null);
   const [pickResult, setPickResult] = useState<PickBackupResult | null>(null);
+  // The platform rejects a second share sheet or picker while the first is open.
+  const runExclusively = useExclusiveAction();
+
+  async function handleImport(): Promise<void> {
+    setPickResult(await dispatch(pickBackup()));
+  }
 
   async function handleExport(): Promise<void> {
     if ((await dispatch(exportBackup())) === 'failed') setDialog('exportFailed');
@@ -27,12 +32,7 @@ export function DataSection(): ReactNode {
   function handleReset(): void {
     setDialog(null);
     dispatch(resetProgress());
-    dispatch(showToast('success', 'Progress reset'));
   }
-
-  // The platform rejects a second share sheet or picker while the first is opening.
-  const startExport = useGuardedHandler(() => void handleExport());
-  const startImport = useGuardedHandler(() => void dispatch(pickBackup()).then(setPickResult));
 
   return (
     <>
@@ -42,13 +42,13 @@ export function DataSection(): ReactNode {
           icon="export-variant"
           title="Export backup"
           subtitle="Save your progress as one file"
-          onPress={startExport}
+          onPress={() => runExclusively(handleExport)}
         />
         <ListRow
           icon="tray-arrow-down"
           title="Import backup"
           subtitle="From this or another phone"
-          onPress={startImport}
+          onPress={() => runExclusively(handleImport)}
         />
         <ListRow
           icon="delete-outline"

@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { MAX_BACKUP_MEGABYTES, type Backup } from '../../core/backup';
-import { formatCount, formatDate } from '../../core/format';
-import type { UserData } from '../../core/userData';
-import { showToast } from '../../state/feedback';
+import { describeBackup, MAX_BACKUP_MEGABYTES, type Backup } from '../../core/backup';
 import { useAppDispatch } from '../../state/hooks';
-import { userDataReplaced } from '../../state/sharedActions';
-import type { PickBackupResult } from '../../state/userData';
+import { importBackup, type PickBackupResult } from '../../state/userData';
 import { Notice } from '../../ui/Notice';
 import { AppDialog } from '../../ui/overlays/AppDialog';
 
@@ -21,15 +17,6 @@ const REFUSAL_CAUSES = {
     'The file could not be read as text. Save the backup to this phone and choose it again.',
 };
 
-function describeUserData({ progress, dailyActivity, examAttempts, bookmarks }: UserData): string {
-  return [
-    formatCount(Object.keys(progress).length, 'answered item'),
-    formatCount(Object.keys(dailyActivity).length, 'study day'),
-    formatCount(Object.keys(examAttempts).length, 'mock exam'),
-    formatCount(Object.keys(bookmarks).length, 'bookmark'),
-  ].join(', ');
-}
-
 function ImportConfirmation({
   backup,
   onDismiss,
@@ -41,14 +28,13 @@ function ImportConfirmation({
 
   function handleImport(): void {
     onDismiss();
-    dispatch(userDataReplaced(backup.userData));
-    dispatch(showToast('success', 'Backup imported'));
+    dispatch(importBackup(backup));
   }
 
   return (
     <AppDialog
       title="Import this backup?"
-      message={`It is from ${formatDate(new Date(backup.exportedAt))} and holds ${describeUserData(backup.userData)}.`}
+      message={describeBackup(backup)}
       confirmation={{ label: 'Replace my data', variant: 'destructive', onPress: handleImport }}
       dismissLabel="Cancel"
       onDismiss={onDismiss}
