@@ -11,7 +11,8 @@ export function saveUserData(storage: StorageInstances, userData: UserData): voi
   const loaded = loadUserData(storage);
   const writer = new StorageWriter(storage, loaded);
   const storedState = rootReducer(undefined, userDataReplaced(loaded.userData));
-  writer.queueRecoveryDataRemoval();
-  writer.queueBatch(diffState(storedState, rootReducer(storedState, userDataReplaced(userData))));
+  writer.queueReplacement(
+    diffState(storedState, rootReducer(storedState, userDataReplaced(userData))),
+  );
   if (!writer.flush()) throw new Error('storage.main rejected a write of userData');
 }

@@ -10,6 +10,7 @@ import {
   QUARANTINE_PREFIX,
   SCHEMA_VERSION_KEY,
   type Batch,
+  type Metadata,
 } from './storageFormat';
 import { writeBatch } from './writeBatch';
 
@@ -26,6 +27,7 @@ function tryWrite(write: () => void): boolean {
 export class StorageWriter {
   private readonly storage: StorageInstances;
   private readonly recordKeys: Set<string>;
+  private readonly removedKeys: Set<string>;
   private revision: number;
   private unsavedBatch: Batch;
   private unsavedEntitlement: Entitlement | null = null;
@@ -34,6 +36,7 @@ export class StorageWriter {
   constructor(storage: StorageInstances, loaded: LoadedUserData) {
     this.storage = storage;
     this.recordKeys = new Set(loaded.recordKeys);
+    this.removedKeys = new Set(loaded.removedKeys);
     this.revision = loaded.revision;
     this.unsavedBatch = loaded.repairBatch;
   }
@@ -41,8 +44,12 @@ export class StorageWriter {
   queueBatch(batch: Batch): void {
     Object.assign(this.unsavedBatch, batch);
     for (const key of Object.keys(batch).filter(isRecordKey)) {
-      if (batch[key] === null) this.recordKeys.delete(key);
-      else this.recordKeys.add(key);
+      if (batch[key] === null) {
+        this.recordKeys.delete(key);
+        this.removedKeys.add(key);
+      } else {
+        this.recordKeys.add(key);
+      }
     }
   }
 
@@ -50,13 +57,16 @@ export class StorageWriter {
     this.unsavedEntitlement = entitlement;
   }
 
-  /** Queues the removal of the snapshot and of quarantined values, so that replaced data cannot return. */
-  queueRecoveryDataRemoval(): void {
-    this.mustClearSnapshot = true;
-    const quarantineKeys = this.storage.main
-      .getAllKeys()
-      .filter((key) => key.startsWith(QUARANTINE_PREFIX));
+  /** Queues the `batch` of a reset or an import, and the removal of every copy of the replaced data. */
+  queueReplacement(batch: Batch): void {
+    const quarantineKeys = [
+      ...this.storage.main.getAllKeys(),
+      ...Object.keys(this.unsavedBatch),
+    ].filter((key) => key.startsWith(QUARANTINE_PREFIX));
     this.queueBatch(Object.fromEntries(quarantineKeys.map((key) => [key, null])));
+    this.queueBatch(batch);
+    this.mustClearSnapshot = true;
+    this.removedKeys.clear();
   }
 
   /** Writes the queued changes. Returns whether all of them are saved. */
@@ -70,7 +80,10 @@ export class StorageWriter {
   saveSnapshot(getUserData: () => UserData): void {
     if (this.hasUnsavedBatch() || readSnapshotRevision(this.storage.snapshot) === this.revision)
       return;
-    tryWrite(() => writeSnapshot(this.storage.snapshot, getUserData(), this.revision));
+    const isSaved = tryWrite(() =>
+      writeSnapshot(this.storage.snapshot, getUserData(), this.revision),
+    );
+    if (isSaved) this.removedKeys.clear();
   }
 
   private hasUnsavedBatch(): boolean {
@@ -89,7 +102,11 @@ export class StorageWriter {
       this.mustClearSnapshot = false;
     }
     if (!this.hasUnsavedBatch()) return;
-    const metadata = { revision: this.revision + 1, recordCount: this.recordKeys.size };
+    const metadata: Metadata = {
+      revision: this.revision + 1,
+      recordCount: this.recordKeys.size,
+      removedKeys: [...this.removedKeys].filter((key) => !this.recordKeys.has(key)),
+    };
     writeBatch(this.storage.main, {
       ...this.unsavedBatch,
       [SCHEMA_VERSION_KEY]: String(SCHEMA_VERSION),

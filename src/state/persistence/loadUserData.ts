@@ -1,7 +1,8 @@
 import { SCHEMA_VERSION, type UserData } from '../../core/userData';
 import type { KeyValueStorage, StorageInstances } from '../../services/KeyValueStorage';
 import { parseRecords } from './parseRecords';
-import { readSnapshotRecords, readSnapshotRevision } from './snapshot';
+import { createQuarantineBatch, diffRecords, isSameUserData, mergeWithSnapshot } from './recovery';
+import { readSnapshotRevision } from './snapshot';
 import {
   batchSchema,
   isRecordKey,
@@ -9,7 +10,6 @@ import {
   metadataSchema,
   parseStoredValue,
   PENDING_BATCH_KEY,
-  QUARANTINE_PREFIX,
   SCHEMA_VERSION_KEY,
   type Batch,
 } from './storageFormat';
@@ -19,6 +19,7 @@ export interface LoadedUserData {
   userData: UserData;
   revision: number;
   recordKeys: string[];
+  removedKeys: string[];
   /** The writes that make the main storage equal to `userData`. */
   repairBatch: Batch;
   loadNotice: LoadNotice | null;
@@ -36,22 +37,6 @@ function readValues(main: KeyValueStorage, pendingBatch: Batch): Map<string, str
     else values.set(key, value);
   }
   return values;
-}
-
-/** Returns the writes that turn `storedRecords` into `validRecords`. Each replaced value is quarantined. */
-function createRepairBatch(
-  storedRecords: Map<string, string>,
-  validRecords: Map<string, string>,
-): Batch {
-  // A batch that is not empty makes the writer save new metadata.
-  const batch: Batch = { [METADATA_KEY]: null };
-  for (const key of new Set([...storedRecords.keys(), ...validRecords.keys()])) {
-    const storedText = storedRecords.get(key);
-    if (storedText === validRecords.get(key)) continue;
-    batch[key] = validRecords.get(key) ?? null;
-    if (storedText !== undefined) batch[QUARANTINE_PREFIX + key] = storedText;
-  }
-  return batch;
 }
 
 export function hasNewerSchemaVersion({ main, snapshot }: StorageInstances): boolean {
@@ -73,6 +58,7 @@ export function loadUserData({ main, snapshot }: StorageInstances): LoadedUserDa
 
   const mainRevision = metadata?.revision ?? 0;
   const revision = Math.max(mainRevision, readSnapshotRevision(snapshot));
+  const removedKeys = metadata?.removedKeys ?? [];
   const validCount = stored.validRecords.size;
   const isIntact =
     mainRevision === revision &&
@@ -83,28 +69,25 @@ export function loadUserData({ main, snapshot }: StorageInstances): LoadedUserDa
       userData: stored.userData,
       revision,
       recordKeys: [...storedRecords.keys()],
+      removedKeys,
       repairBatch: pendingBatch,
       loadNotice: null,
     };
   }
 
-  // Where both have a record, the one with the later revision wins. Without metadata that is the main storage.
-  const snapshotRecords = parseRecords(readSnapshotRecords(snapshot)).validRecords;
-  const isRolledBack = metadata !== undefined && mainRevision < revision;
-  const { userData, validRecords } = parseRecords(
-    new Map(
-      isRolledBack
-        ? [...stored.validRecords, ...snapshotRecords]
-        : [...snapshotRecords, ...stored.validRecords],
-    ),
-  );
-  const isRecovered =
-    snapshotRecords.size > 0 && [...storedRecords.keys()].every((key) => validRecords.has(key));
+  const repaired = parseRecords(mergeWithSnapshot(stored.validRecords, metadata, snapshot));
   return {
-    userData,
+    userData: repaired.userData,
     revision,
-    recordKeys: [...validRecords.keys()],
-    repairBatch: { ...pendingBatch, ...createRepairBatch(storedRecords, validRecords) },
-    loadNotice: isRecovered ? 'recovered' : 'damaged',
+    recordKeys: [...repaired.validRecords.keys()],
+    removedKeys,
+    repairBatch: {
+      ...pendingBatch,
+      ...diffRecords(storedRecords, repaired.validRecords),
+      ...createQuarantineBatch(storedRecords, stored.validRecords),
+      // A batch that is not empty makes the writer save new metadata.
+      [METADATA_KEY]: null,
+    },
+    loadNotice: isSameUserData(stored.userData, repaired.userData) ? 'damaged' : 'recovered',
   };
 }

@@ -16,11 +16,14 @@ export function createPersistenceMiddleware(writer: StorageWriter): Middleware<o
     const result = next(action);
     const state = store.getState();
 
-    if (userDataReplaced.match(action)) writer.queueRecoveryDataRemoval();
     if (state.entitlement !== previousState.entitlement) writer.queueEntitlement(state.entitlement);
-    writer.queueBatch(diffState(previousState, state));
+    const batch = diffState(previousState, state);
+    if (userDataReplaced.match(action)) writer.queueReplacement(batch);
+    else writer.queueBatch(batch);
+
+    const wasSaved = !state.storageStatus.hasUnsavedChanges;
     const isSaved = writer.flush();
-    if (isSaved === state.storageStatus.hasUnsavedChanges) next(saveAttempted({ isSaved }));
+    if (isSaved !== wasSaved) next(saveAttempted({ isSaved }));
 
     if (snapshotRequested.match(action)) writer.saveSnapshot(() => selectUserData(state));
     return result;

@@ -3,7 +3,12 @@ import * as z from 'zod/mini';
 import { countSchema } from '../../core/schemas';
 import { SCHEMA_VERSION, type UserData } from '../../core/userData';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
-import { parseStoredValue, SCHEMA_VERSION_KEY, toRecordKey } from './storageFormat';
+import {
+  parseStoredValue,
+  SCHEMA_VERSION_KEY,
+  serializeRecords,
+  type RecordTexts,
+} from './storageFormat';
 
 const REVISION_KEY = 'revision';
 const USER_DATA_KEY = 'userData';
@@ -27,14 +32,9 @@ export function readSnapshotRevision(storage: KeyValueStorage): number {
   return parseStoredValue(countSchema, storage.getString(REVISION_KEY)) ?? 0;
 }
 
-/** Returns the JSON text of each record in the snapshot, by its key in the main storage. */
-export function readSnapshotRecords(storage: KeyValueStorage): Map<string, string> {
-  const collections = parseStoredValue(collectionsSchema, storage.getString(USER_DATA_KEY)) ?? {};
-  const records = new Map<string, string>();
-  for (const [collectionName, collection] of Object.entries(collections)) {
-    for (const [recordId, value] of Object.entries(collection)) {
-      records.set(toRecordKey(collectionName, recordId), JSON.stringify(value));
-    }
-  }
-  return records;
+/** Returns no records when the snapshot is missing or unreadable. */
+export function readSnapshotRecords(storage: KeyValueStorage): RecordTexts {
+  return serializeRecords(
+    parseStoredValue(collectionsSchema, storage.getString(USER_DATA_KEY)) ?? {},
+  );
 }

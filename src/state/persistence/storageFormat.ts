@@ -9,8 +9,18 @@ export const PENDING_BATCH_KEY = 'pendingBatch';
 export const QUARANTINE_PREFIX = 'quarantine:';
 export const ENTITLEMENT_KEY = 'entitlement';
 
-/** `revision` increases with each batch. `recordCount` reveals records that were lost silently. */
-export const metadataSchema = z.object({ revision: countSchema, recordCount: countSchema });
+export const metadataSchema = z.object({
+  /** Increases with each batch. */
+  revision: countSchema,
+  /** Reveals records that were lost silently. */
+  recordCount: countSchema,
+  /** The records that were deleted since the last snapshot, which recovery must not restore. */
+  removedKeys: z.array(z.string()),
+});
+export type Metadata = z.infer<typeof metadataSchema>;
+
+/** The JSON text of each record, by its key in the main storage. */
+export type RecordTexts = Map<string, string>;
 
 /** New values by key. Null removes the key. */
 export const batchSchema = z.record(z.string(), z.nullable(z.string()));
@@ -27,6 +37,16 @@ export function splitRecordKey(key: string): [collectionName: string, recordId: 
 
 export function isRecordKey(key: string): boolean {
   return key.includes('/') && !key.startsWith(QUARANTINE_PREFIX);
+}
+
+export function serializeRecords(collections: Record<string, object>): RecordTexts {
+  const records: RecordTexts = new Map();
+  for (const [collectionName, collection] of Object.entries(collections)) {
+    for (const [recordId, value] of Object.entries(collection)) {
+      records.set(toRecordKey(collectionName, recordId), JSON.stringify(value));
+    }
+  }
+  return records;
 }
 
 /** Returns undefined when `text` is missing, is not JSON, or does not match `schema`. */

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** `recovered`: lost data came back from the snapshot. `damaged`: the snapshot had no copy of it. */
+/** `recovered`: the snapshot repaired at least one record. `damaged`: it repaired none. */
 export type LoadNotice = 'recovered' | 'damaged';
 
 interface StorageStatus {
