@@ -2,6 +2,7 @@ import { registerRootComponent, uuid } from 'expo';
 
 import { contentPack } from './content/contentPack';
 import { appStateLifecycleService } from './src/adapters/appStateLifecycleService';
+import { createExpoReminderService } from './src/adapters/createExpoReminderService';
 import { expoFileService } from './src/adapters/expoFileService';
 import { createMmkvInstances } from './src/adapters/mmkvStorage';
 import { nativeFeedbackService } from './src/adapters/nativeFeedbackService';
@@ -22,6 +23,7 @@ const services: Services = {
   lifecycle: appStateLifecycleService,
   share: nativeShareService,
   files: expoFileService,
+  reminders: createExpoReminderService(),
 };
 
 registerRootComponent(() => <App services={services} contentPack={contentPack} />);

@@ -2,6 +2,7 @@ import { uuid } from 'expo';
 import { Platform } from 'react-native';
 
 import { appStateLifecycleService } from '../src/adapters/appStateLifecycleService';
+import { createExpoReminderService } from '../src/adapters/createExpoReminderService';
 import { expoFileService } from '../src/adapters/expoFileService';
 import { createMmkvInstances, createMmkvStorage } from '../src/adapters/mmkvStorage';
 import { nativeFeedbackService } from '../src/adapters/nativeFeedbackService';
@@ -33,6 +34,7 @@ export function createDevServices(): DevServices {
     lifecycle: appStateLifecycleService,
     share: nativeShareService,
     files: expoFileService,
+    reminders: createExpoReminderService(),
     ...(Platform.OS === 'web' && browserServices),
   };
 }

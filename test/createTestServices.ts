@@ -3,6 +3,7 @@ import { createFakePurchaseService } from '../dev/fakes/createFakePurchaseServic
 import { createMemoryInstances, createMemoryStorage } from '../dev/fakes/createMemoryStorage';
 import { createSeededRandom } from '../src/core/random';
 import { START_TIME_MS } from './builders/userData';
+import { createFakeReminderService } from './fakes/createFakeReminderService';
 
 function createFakeLifecycleService() {
   const listeners = new Set<(isForeground: boolean) => void>();
@@ -29,6 +30,7 @@ export function createTestServices() {
     purchases: createFakePurchaseService({ clock, storage: createMemoryStorage() }),
     feedback: { playHaptic: jest.fn(), showToast: jest.fn(), announceMessage: jest.fn() },
     lifecycle: createFakeLifecycleService(),
+    reminders: createFakeReminderService(),
     share: { shareText: jest.fn().mockResolvedValue('closed') },
     files: {
       shareJsonFile: jest.fn().mockResolvedValue('closed'),

@@ -1,6 +1,8 @@
 /// <reference lib="dom" />
-import type { FileService, PickFileResult } from '../../src/services/FileService';
-import type { ShareResult, ShareService } from '../../src/services/ShareService';
+import type { PickFileResult } from '../../src/services/FileService';
+import type { Services } from '../../src/services/Services';
+import type { ShareResult } from '../../src/services/ShareService';
+import { browserReminderService } from './browserReminderService';
 
 function downloadText(fileName: string, text: string): Promise<ShareResult> {
   const link = document.createElement('a');
@@ -28,8 +30,9 @@ async function pickTextFile(maxBytes: number): Promise<PickFileResult> {
     : { status: 'picked', text: await file.text() };
 }
 
-/** A desktop browser has no share sheet, so both services download a file instead. */
-export const browserServices: { files: FileService; share: ShareService } = {
+/** A desktop browser has no share sheet, so `files` and `share` download a file instead. */
+export const browserServices: Pick<Services, 'files' | 'share' | 'reminders'> = {
   files: { shareJsonFile: downloadText, pickTextFile },
   share: { shareText: (message) => downloadText('shared-text.txt', message) },
+  reminders: browserReminderService,
 };

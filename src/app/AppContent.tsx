@@ -7,6 +7,7 @@ import { StorageBanner } from '../screens/recovery/StorageBanner';
 import { useAppSelector } from '../state/hooks';
 import { selectSettings } from '../state/settings';
 import { OverlayHost } from '../ui/overlays/Overlay';
+import { ReminderProvider } from './ReminderProvider';
 import { RootNavigator } from './RootNavigator';
 import { ThemeProvider } from './ThemeProvider';
 import { useDeviceEvents } from './useDeviceEvents';
@@ -22,7 +23,9 @@ export function AppContent(): ReactNode {
           <StorageBanner />
           {/* Measures the insets again, because the banner can cover the top one. */}
           <SafeAreaProvider>
-            <RootNavigator />
+            <ReminderProvider>
+              <RootNavigator />
+            </ReminderProvider>
           </SafeAreaProvider>
         </OverlayHost>
       </ErrorBoundary>

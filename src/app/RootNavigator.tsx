@@ -12,6 +12,7 @@ import { DomainDetailScreen } from '../screens/home/DomainDetailScreen';
 import { ItemScreen } from '../screens/item/ItemScreen';
 import type { StackParamList } from '../screens/navigation';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { StudyPlanScreen } from '../screens/plan/StudyPlanScreen';
 import { BookmarksScreen, MissedItemsScreen } from '../screens/progress/ItemListScreens';
 import { ReferenceLookupScreen } from '../screens/reference/ReferenceLookupScreen';
 import { SessionScreen } from '../screens/session/SessionScreen';
@@ -43,6 +44,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="DomainDetail" component={DomainDetailScreen} />
+        <Stack.Screen name="StudyPlan" component={StudyPlanScreen} />
         <Stack.Screen name="Browse" component={BrowseScreen} />
         <Stack.Screen name="CaseStudies" component={CaseStudiesScreen} />
         <Stack.Screen name="Calculations" component={CalculationsScreen} />

@@ -5,6 +5,8 @@ import { localDateSchema } from './schemas';
 export const TEXT_SCALES = [0.85, 1, 1.15, 1.3] as const;
 export const MIN_DAILY_MINUTES = 5;
 export const MAX_DAILY_MINUTES = 240;
+export const DAILY_MINUTES_STEP = 5;
+export const SUGGESTED_DAILY_MINUTES = 25;
 
 export const settingsSchema = z.object({
   textScale: z.number().check(z.gte(0.85), z.lte(1.3)),

@@ -30,6 +30,7 @@ export type TabParamList = Record<
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   DomainDetail: { domainId: DomainId };
+  StudyPlan: undefined;
   Browse: { mode: BrowseMode; domainFilter: DomainFilter };
   CaseStudies: undefined;
   Calculations: undefined;

@@ -5,6 +5,7 @@ import type { FileService } from './FileService';
 import type { StorageInstances } from './KeyValueStorage';
 import type { LifecycleService } from './LifecycleService';
 import type { PurchaseService } from './PurchaseService';
+import type { ReminderService } from './ReminderService';
 import type { ShareService } from './ShareService';
 
 /** Everything that the app needs from the device. An entry point passes it to `<App>`. */
@@ -18,4 +19,5 @@ export interface Services {
   lifecycle: LifecycleService;
   share: ShareService;
   files: FileService;
+  reminders: ReminderService;
 }

@@ -39,3 +39,11 @@ export function connectServices(): AppThunk<() => void> {
     };
   };
 }
+
+/** Calls `listener` each time the app enters the foreground. Returns the unsubscribe function. */
+export function subscribeToForegroundEntry(listener: () => void): AppThunk<() => void> {
+  return (_dispatch, _getState, { lifecycle }) =>
+    lifecycle.subscribeToForeground((isForeground) => {
+      if (isForeground) listener();
+    });
+}

@@ -3,19 +3,19 @@ import { useState, type ReactNode } from 'react';
 import { selectIsPremium } from '../../state/entitlement/entitlementSlice';
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
-import { FeaturedCard } from '../../ui/FeaturedCard';
 import { Icon } from '../../ui/Icon';
 import { TextButton } from '../../ui/TextButton';
 import { useAppNavigation } from '../navigation';
 import { SessionSetupSheet } from '../study/SessionSetupSheet';
+import { SuggestionFrame } from './SuggestionFrame';
 
-export function AllMasteredCard(): ReactNode {
+export function AllMasteredCard({ isFeatured }: { isFeatured: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const isPremium = useAppSelector(selectIsPremium);
   const [isSetupOpen, setIsSetupOpen] = useState(false);
   return (
-    <FeaturedCard
-      overline="Suggested next"
+    <SuggestionFrame
+      isFeatured={isFeatured}
       title={isPremium ? 'Everything is mastered' : 'All free items mastered'}
       description={
         isPremium
@@ -25,14 +25,14 @@ export function AllMasteredCard(): ReactNode {
       indicator={<Icon name="trophy-outline" color="featuredAccent" size={56} />}
     >
       <Button
-        variant="featured"
+        variant={isFeatured ? 'featured' : 'secondary'}
         icon="refresh"
         label="Review"
         onPress={() => setIsSetupOpen(true)}
       />
       {!isPremium && (
         <TextButton
-          color="featuredAccent"
+          color={isFeatured ? 'featuredAccent' : 'primary'}
           label="See Premium"
           onPress={() => navigation.navigate('Paywall', {})}
         />
@@ -44,6 +44,6 @@ export function AllMasteredCard(): ReactNode {
           onDismiss={() => setIsSetupOpen(false)}
         />
       )}
-    </FeaturedCard>
+    </SuggestionFrame>
   );
 }

@@ -22,6 +22,7 @@ import { useAppNavigation, type ScreenProps } from '../navigation';
 import { BackHeader } from '../shared/BackHeader';
 import { STUDY_MODE_DETAILS } from '../shared/studyModes';
 import { StudyModeList } from '../study/StudyModeList';
+import { DomainTopics } from './DomainTopics';
 
 export function DomainDetailScreen({ route }: ScreenProps<'DomainDetail'>): ReactNode {
   const { domainId } = route.params;
@@ -85,6 +86,7 @@ export function DomainDetailScreen({ route }: ScreenProps<'DomainDetail'>): Reac
             onPress={() => navigation.navigate('ReferenceLookup', { domainFilter: domainId })}
           />
         </ListCard>
+        <DomainTopics domainId={domainId} />
       </ScreenBody>
     </Screen>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { selectActiveExam } from '../../state/exam/examSelectors';
-import { useAppSelector } from '../../state/hooks';
+import { useAppSelector, useContentSelector } from '../../state/hooks';
+import { selectTodayPlan } from '../../state/plan/planSelectors';
 import { selectActiveSession } from '../../state/study/studySelectors';
 import { ListCard } from '../../ui/lists/ListCard';
 import { ListRow } from '../../ui/lists/ListRow';
@@ -14,14 +15,15 @@ export function ResumeCard(): ReactNode {
   const resumeSession = useResumeSession();
   const session = useAppSelector(selectActiveSession);
   const exam = useAppSelector(selectActiveExam);
+  const isSessionOnPlanCard = useContentSelector(selectTodayPlan)?.status === 'inProgress';
   return (
     <ListCard>
       {exam && <ActiveExamRow attempt={exam} />}
-      {session && (
+      {session && !isSessionOnPlanCard && (
         <ListRow
           icon="history"
           title="Resume"
-          subtitle={`${getSessionTitle(session)} · ${session.answers.length} of ${session.items.length} answered`}
+          subtitle={`${session.source === 'plan' ? 'Earlier plan' : getSessionTitle(session)} · ${session.answers.length} of ${session.items.length} answered`}
           onPress={resumeSession}
         />
       )}

@@ -5,21 +5,21 @@ import { createQuickDraft, QUICK_SESSION_LENGTH } from '../../core/session/sessi
 import { useContentSelector } from '../../state/hooks';
 import { selectSuggestedDomain } from '../../state/study/studySelectors';
 import { Button } from '../../ui/Button';
-import { FeaturedCard } from '../../ui/FeaturedCard';
 import { ProgressRing } from '../../ui/indicators/ProgressRing';
 import { useStartSession } from '../shared/useStartSession';
 import { AllMasteredCard } from './AllMasteredCard';
+import { SuggestionFrame } from './SuggestionFrame';
 
-export function SuggestionCard(): ReactNode {
+export function SuggestionCard({ isFeatured }: { isFeatured: boolean }): ReactNode {
   const startSession = useStartSession();
   const suggestion = useContentSelector(selectSuggestedDomain);
-  if (!suggestion) return <AllMasteredCard />;
+  if (!suggestion) return <AllMasteredCard isFeatured={isFeatured} />;
 
   const { domain, itemCount, masteredCount, learningCount } = suggestion;
   const weightText = `${formatPercent(domain.weight, 1)} of the exam`;
   return (
-    <FeaturedCard
-      overline="Suggested next"
+    <SuggestionFrame
+      isFeatured={isFeatured}
       title={domain.name}
       description={
         learningCount === 0
@@ -38,11 +38,11 @@ export function SuggestionCard(): ReactNode {
       }
     >
       <Button
-        variant="featured"
+        variant={isFeatured ? 'featured' : 'secondary'}
         icon="play"
         label={`Quick session · ${QUICK_SESSION_LENGTH} items`}
         onPress={() => startSession(createQuickDraft)}
       />
-    </FeaturedCard>
+    </SuggestionFrame>
   );
 }

@@ -5,13 +5,17 @@ import { useAppSelector } from '../../state/hooks';
 import { selectHasAnswers } from '../../state/study/studySelectors';
 import { EmptyState } from '../../ui/emptyStates/EmptyState';
 import { ChartIllustration } from '../../ui/emptyStates/illustrations';
-import { TabTitle } from '../../ui/layout/Headings';
+import { SectionHeading, TabTitle } from '../../ui/layout/Headings';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenBody } from '../../ui/layout/ScreenBody';
 import { RecentExams } from '../exam/RecentExams';
 import { useStartSession } from '../shared/useStartSession';
 import { ProgressLinks } from './ProgressLinks';
 import { ProgressOverview } from './ProgressOverview';
+import { ReadinessCard } from './ReadinessCard';
+import { StudyDaysCard } from './StudyDaysCard';
+import { WeakestTopics } from './WeakestTopics';
+import { WeeklyTrendCard } from './WeeklyTrendCard';
 
 export function ProgressScreen(): ReactNode {
   const startSession = useStartSession();
@@ -21,7 +25,11 @@ export function ProgressScreen(): ReactNode {
       <ScreenBody>
         <TabTitle title="Progress" />
         {hasAnswers ? (
-          <ProgressOverview />
+          <>
+            <ReadinessCard />
+            <ProgressOverview />
+            <WeakestTopics />
+          </>
         ) : (
           <EmptyState
             illustration={<ChartIllustration />}
@@ -34,6 +42,13 @@ export function ProgressScreen(): ReactNode {
           />
         )}
         <ProgressLinks />
+        {hasAnswers && (
+          <>
+            <SectionHeading title="Over time" />
+            <StudyDaysCard />
+            <WeeklyTrendCard />
+          </>
+        )}
         <RecentExams />
       </ScreenBody>
     </Screen>

@@ -7,6 +7,7 @@ import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
 import { DataSection } from './DataSection';
 import { PremiumSection } from './PremiumSection';
+import { StudyPlanSection } from './StudyPlanSection';
 
 export function SettingsScreen(): ReactNode {
   return (
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
       <ScreenBody>
         <TabTitle title="Settings" />
         <PremiumSection />
+        <StudyPlanSection />
         <AppearanceSection />
         <DataSection />
         <AboutSection />

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+
+import { formatPercent } from '../../core/format';
+import type { TopicStats } from '../../core/progress/topicStats';
+import { createTopicDraft } from '../../core/session/sessionDrafts';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { RowFrame } from '../../ui/lists/RowFrame';
+import { Row } from '../../ui/Stack';
+import { useAppTheme } from '../../ui/theme/theme';
+import { useAppNavigation } from '../navigation';
+import { useStartSession } from '../shared/useStartSession';
+
+interface TopicRowProps {
+  stats: TopicStats;
+  caption: string;
+  leading?: ReactNode;
+  /** Shown before `caption`. */
+  children?: ReactNode;
+}
+
+/** A topic and its accuracy. A tap starts a session on it, or opens the Paywall when it is locked. */
+export function TopicRow({ stats, caption, leading, children }: TopicRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const startSession = useStartSession();
+  const { hasLargeText } = useAppTheme();
+  const { topic, isLocked, answerCount, correctCount } = stats;
+
+  function handlePress(): void {
+    if (isLocked) navigation.navigate('Paywall', {});
+    else startSession((context) => createTopicDraft(context, topic.code));
+  }
+
+  const accuracyText = formatPercent(correctCount, answerCount);
+  const accuracy = (
+    <Row>
+      <AppText variant="heading" color={answerCount === 0 ? 'secondaryText' : 'text'}>
+        {accuracyText}
+      </AppText>
+      {isLocked ? (
+        <Icon name="lock-outline" color="secondaryText" />
+      ) : (
+        <Icon name="play-circle-outline" color="primary" />
+      )}
+    </Row>
+  );
+  return (
+    <RowFrame
+      label={`Practice ${topic.title}, ${caption}, ${answerCount === 0 ? 'no answers yet' : `accuracy ${accuracyText}`}`}
+      leading={leading}
+      trailing={hasLargeText ? undefined : accuracy}
+      isLocked={isLocked}
+      onPress={handlePress}
+    >
+      <AppText variant="label">{topic.title}</AppText>
+      <Row canWrap>
+        {children}
+        <AppText variant="caption" color="secondaryText">
+          {caption}
+        </AppText>
+      </Row>
+      {hasLargeText && <AppText variant="heading">{accuracyText}</AppText>}
+    </RowFrame>
+  );
+}
