@@ -1,4 +1,5 @@
 import { getElapsedMs } from '../stopwatch';
+import { SECOND_MS } from '../time';
 import { MS_PER_EXAM_QUESTION } from './examFormat';
 import type { ExamAttempt } from './types';
 
@@ -16,6 +17,11 @@ export function isPaused({ stopwatch }: ExamAttempt): boolean {
 /** Returns a value in 0..`timeLimitMs` for any `nowMs`. */
 export function getRemainingMs({ timeLimitMs, stopwatch }: ExamAttempt, nowMs: number): number {
   return Math.max(0, timeLimitMs - getElapsedMs(stopwatch, nowMs));
+}
+
+/** Rounds the remaining time up to whole seconds, so that a countdown reads zero only at the timeout. */
+export function getCountdownMs(attempt: ExamAttempt, nowMs: number): number {
+  return Math.ceil(getRemainingMs(attempt, nowMs) / SECOND_MS) * SECOND_MS;
 }
 
 /** Returns `nowMs`, or the earlier moment at which the time of `attempt` ran out. */

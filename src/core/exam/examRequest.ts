@@ -1,4 +1,5 @@
 import { canAccess } from '../access';
+import { findItems, type ContentIndex } from '../content/contentIndex';
 import { SHORT_EXAMS } from './examFormat';
 import type { ExamAttempt, ExamRequest } from './types';
 
@@ -13,6 +14,12 @@ export function getExamFormId(request: ExamRequest): string | null {
   return 'examFormId' in request ? request.examFormId : null;
 }
 
-export function getExamRequest({ examFormId, questions }: ExamAttempt): ExamRequest {
-  return examFormId === null ? { questionCount: questions.length } : { examFormId };
+/** False once premium has ended, if `questions` holds a locked question. A short exam can hold one too. */
+export function canContinueExam(
+  contentIndex: ContentIndex,
+  { questions }: ExamAttempt,
+  isPremium: boolean,
+): boolean {
+  const itemIds = questions.map(({ itemId }) => itemId);
+  return findItems(contentIndex, itemIds).every((item) => canAccess(item, isPremium));
 }

@@ -1,3 +1,5 @@
+import { mean } from 'simple-statistics';
+
 import { groupBy, sortBy } from '../collections';
 import { filterByDomain, type ContentIndex } from '../content/contentIndex';
 import type { Domain, Topic } from '../content/types';
@@ -22,6 +24,29 @@ export function countAnswered(questions: ExamQuestion[]): number {
 
 export function countFlagged(questions: ExamQuestion[]): number {
   return questions.filter(({ isFlagged }) => isFlagged).length;
+}
+
+/** Omits each unanswered question that a content update removed from the pack. */
+export function listScoredQuestions(
+  { itemById }: ContentIndex,
+  questions: ExamQuestion[],
+): ExamQuestion[] {
+  return questions.filter(({ itemId, answer }) => answer !== null || itemById.has(itemId));
+}
+
+/** Returns the mean `msTaken` of the questions that were opened, or undefined when none was. */
+export function getMeanMsTaken(questions: ExamQuestion[]): number | undefined {
+  const durationsMs = questions.map(({ msTaken }) => msTaken).filter((msTaken) => msTaken > 0);
+  return durationsMs.length === 0 ? undefined : mean(durationsMs);
+}
+
+export function splitByFormat(
+  questions: ExamQuestion[],
+): Record<'standaloneQuestions' | 'caseQuestions', ExamQuestion[]> {
+  return {
+    standaloneQuestions: questions.filter(({ isInCaseStudy }) => !isInCaseStudy),
+    caseQuestions: questions.filter(({ isInCaseStudy }) => isInCaseStudy),
+  };
 }
 
 export function scoreQuestions(questions: ExamQuestion[]): ExamScore {

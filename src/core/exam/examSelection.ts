@@ -1,7 +1,7 @@
 import { shuffle, sum } from 'simple-statistics';
 
 import { filterAccessible } from '../access';
-import { sortBy } from '../collections';
+import { groupBy, sortBy } from '../collections';
 import { filterByDomain, type ContentIndex } from '../content/contentIndex';
 import type { QuestionItem } from '../content/contentItem';
 import type { Domain } from '../content/types';
@@ -32,17 +32,21 @@ function apportionQuestions(
   }));
 }
 
-/** Draws practice questions by domain weight: unseen first, then the least recently seen. */
+/**
+ * Draws practice questions by domain weight: unseen first, then the least recently seen. When a
+ * domain has fewer questions than its quota, the other domains supply the difference.
+ */
 function drawShortExam(
   { contentIndex, progress, isPremium, random }: DraftContext,
   questionCount: number,
 ): QuestionItem[] {
   const pool = shuffle(filterAccessible(contentIndex.practiceItemsByMode.mcq, isPremium), random);
   const orderedPool = sortBy(pool, ({ id }) => getItemProgress(progress, id)?.lastSeenAt ?? '');
-  const questions = apportionQuestions(
+  const quotaQuestions = apportionQuestions(
     shuffle(contentIndex.domains, random),
     questionCount,
   ).flatMap(({ domain, count }) => filterByDomain(orderedPool, domain.id).slice(0, count));
+  const questions = [...new Set([...quotaQuestions, ...orderedPool])].slice(0, questionCount);
   return shuffle(questions, random);
 }
 
@@ -51,7 +55,8 @@ function orderForm({ contentIndex, random }: DraftContext, examFormId: string): 
   const questions = listFormQuestions(contentIndex, examFormId);
   const standaloneQuestions = questions.filter(({ caseStudyId }) => caseStudyId === undefined);
   const caseQuestions = questions.filter(({ caseStudyId }) => caseStudyId !== undefined);
-  return [...shuffle(standaloneQuestions, random), ...caseQuestions];
+  const caseStudies = [...groupBy(caseQuestions, ({ caseStudyId }) => caseStudyId).values()];
+  return [...shuffle(standaloneQuestions, random), ...caseStudies.flat()];
 }
 
 function createExamQuestion(question: QuestionItem, random: RandomSource): ExamQuestion {

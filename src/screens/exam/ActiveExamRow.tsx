@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { getRemainingMs, isPaused } from '../../core/exam/examClock';
-import { canAccessExam, getExamRequest } from '../../core/exam/examRequest';
+import { getCountdownMs, isPaused } from '../../core/exam/examClock';
+import { canContinueExam } from '../../core/exam/examRequest';
 import type { ExamAttempt } from '../../core/exam/types';
 import { formatDuration } from '../../core/format';
 import { selectNowMs } from '../../state/clock';
@@ -13,9 +13,10 @@ import { getExamTitle } from './examTitle';
 
 export function ActiveExamRow({ attempt }: { attempt: ExamAttempt }): ReactNode {
   const openContent = useOpenContent();
-  const title = getExamTitle(useContentIndex(), attempt.examFormId);
-  const remainingMs = useAppSelector((state) => getRemainingMs(attempt, selectNowMs(state)));
-  const isLocked = !canAccessExam(getExamRequest(attempt), useAppSelector(selectIsPremium));
+  const contentIndex = useContentIndex();
+  const title = getExamTitle(contentIndex, attempt.examFormId);
+  const remainingMs = useAppSelector((state) => getCountdownMs(attempt, selectNowMs(state)));
+  const isLocked = !canContinueExam(contentIndex, attempt, useAppSelector(selectIsPremium));
   return (
     <ListRow
       icon={isPaused(attempt) ? 'timer-pause-outline' : 'timer-outline'}

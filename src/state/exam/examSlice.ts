@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { isPaused } from '../../core/exam/examClock';
 import type { ExamAttempt, ExamQuestion } from '../../core/exam/types';
 import type { AnswerResult } from '../../core/progress/types';
 import { startStopwatch } from '../../core/stopwatch';
@@ -17,9 +18,10 @@ function findActiveAttempt(attempts: ExamAttempts, attemptId: string): ExamAttem
   return attempt?.submittedAt === null ? attempt : undefined;
 }
 
-function findCurrentQuestion(attempts: ExamAttempts, attemptId: string): ExamQuestion | undefined {
+/** Returns the current question, or undefined while a pause hides it. */
+function findVisibleQuestion(attempts: ExamAttempts, attemptId: string): ExamQuestion | undefined {
   const attempt = findActiveAttempt(attempts, attemptId);
-  return attempt?.questions[attempt.currentIndex];
+  return attempt && !isPaused(attempt) ? attempt.questions[attempt.currentIndex] : undefined;
 }
 
 export const examSlice = createSlice({
@@ -32,7 +34,7 @@ export const examSlice = createSlice({
     /** Adds the time since the last checkpoint to the current question, and runs the clock from `nowMs`. */
     examClockCheckpointed(attempts, { payload }: AttemptAction<{ nowMs: number }>) {
       const attempt = findActiveAttempt(attempts, payload.attemptId);
-      const question = findCurrentQuestion(attempts, payload.attemptId);
+      const question = attempt?.questions[attempt.currentIndex];
       if (!attempt || !question) return;
       const stopwatch = startStopwatch(attempt.stopwatch, payload.nowMs);
       question.msTaken += stopwatch.accumulatedMs - attempt.stopwatch.accumulatedMs;
@@ -46,13 +48,14 @@ export const examSlice = createSlice({
       const attempt = findActiveAttempt(attempts, payload.attemptId);
       if (attempt?.questions[payload.questionIndex]) attempt.currentIndex = payload.questionIndex;
     },
+    /** Ignores an `itemId` that is no longer the current question, because `result` applies only to it. */
     examOptionSelected(
       attempts,
-      { payload }: AttemptAction<{ selectedIndex: number; result: AnswerResult }>,
+      { payload }: AttemptAction<{ itemId: string; selectedIndex: number; result: AnswerResult }>,
     ) {
-      const { attemptId, selectedIndex, result } = payload;
-      const question = findCurrentQuestion(attempts, attemptId);
-      if (!question) return;
+      const { attemptId, itemId, selectedIndex, result } = payload;
+      const question = findVisibleQuestion(attempts, attemptId);
+      if (question?.itemId !== itemId) return;
       question.answer = {
         selectedIndex,
         result,
@@ -65,14 +68,14 @@ export const examSlice = createSlice({
       attempts,
       { payload: { attemptId, optionIndex } }: AttemptAction<{ optionIndex: number }>,
     ) {
-      const question = findCurrentQuestion(attempts, attemptId);
+      const question = findVisibleQuestion(attempts, attemptId);
       if (!question || question.answer?.selectedIndex === optionIndex) return;
       question.struckIndexes = question.struckIndexes.includes(optionIndex)
         ? question.struckIndexes.filter((index) => index !== optionIndex)
         : [...question.struckIndexes, optionIndex];
     },
     examFlagToggled(attempts, { payload }: AttemptAction) {
-      const question = findCurrentQuestion(attempts, payload.attemptId);
+      const question = findVisibleQuestion(attempts, payload.attemptId);
       if (question) question.isFlagged = !question.isFlagged;
     },
     /** Carries the scored `questions`, because the study slice records them in the same dispatch. */

@@ -2,6 +2,7 @@ import type { QuestionItem } from '../../core/content/contentItem';
 import { clampToDeadline, getRemainingMs, isPaused } from '../../core/exam/examClock';
 import { getTimeLimitMs } from '../../core/exam/examFormat';
 import { getExamFormId } from '../../core/exam/examRequest';
+import { listScoredQuestions } from '../../core/exam/examResults';
 import { drawExamQuestions } from '../../core/exam/examSelection';
 import type { ExamRequest } from '../../core/exam/types';
 import { gradeResponse } from '../../core/session/grading';
@@ -62,8 +63,10 @@ function checkpointExamClock(): AppThunk {
   };
 }
 
+/** Submits the exam instead when its time is up. */
 export function pauseExam(attemptId: string): AppThunk {
   return (dispatch) => {
+    dispatch(updateExamClock());
     dispatch(checkpointExamClock());
     dispatch(examPaused({ attemptId }));
   };
@@ -82,15 +85,18 @@ export function openExamQuestion(attemptId: string, questionIndex: number): AppT
   };
 }
 
+/** A tap can arrive between the timeout and the next timer tick. It submits the exam instead. */
 export function chooseExamOption(
   attemptId: string,
   question: QuestionItem,
   selectedIndex: number,
 ): AppThunk {
   return (dispatch) => {
+    dispatch(updateExamClock());
     dispatch(
       examOptionSelected({
         attemptId,
+        itemId: question.id,
         selectedIndex,
         result: gradeResponse(question, selectedIndex),
       }),
@@ -98,20 +104,16 @@ export function chooseExamOption(
   };
 }
 
-/** Submits the active exam. An unanswered question that a content update removed is not scored. */
 export function submitExam(): AppThunk {
   return (dispatch, getState, { clock, contentIndex }) => {
     dispatch(checkpointExamClock());
     const attempt = selectActiveExam(getState());
     if (!attempt) return;
     const submittedAtMs = clampToDeadline(attempt, clock.getNowMs());
-    const questions = attempt.questions.filter(
-      ({ itemId, answer }) => answer !== null || contentIndex.itemById.has(itemId),
-    );
     dispatch(
       examSubmitted({
         attemptId: attempt.id,
-        questions,
+        questions: listScoredQuestions(contentIndex, attempt.questions),
         submittedAt: toTimestamp(submittedAtMs),
         date: toLocalDate(submittedAtMs),
       }),
