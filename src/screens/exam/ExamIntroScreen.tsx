@@ -5,6 +5,7 @@ import { getExamFormId } from '../../core/exam/examRequest';
 import { countExamQuestions } from '../../core/exam/examSelection';
 import type { ExamAttempt } from '../../core/exam/types';
 import { formatDuration } from '../../core/format';
+import { MINUTE_MS } from '../../core/time';
 import { selectActiveExam, selectIsRetake } from '../../state/exam/examSelectors';
 import { startExam } from '../../state/exam/examThunks';
 import { useAppDispatch, useAppSelector, useContentIndex } from '../../state/hooks';
@@ -76,7 +77,7 @@ export function ExamIntroScreen({ route }: ScreenProps<'ExamIntro'>): ReactNode 
       <StatsCard
         stats={[
           { label: 'Questions', value: questionCount },
-          { label: 'Time limit', value: formatDuration(getTimeLimitMs(questionCount)) },
+          { label: 'Minutes', value: Math.round(getTimeLimitMs(questionCount) / MINUTE_MS) },
           { label: 'Per question', value: formatDuration(MS_PER_EXAM_QUESTION) },
         ]}
       />
@@ -94,7 +95,7 @@ export function ExamIntroScreen({ route }: ScreenProps<'ExamIntro'>): ReactNode 
         <ListRow
           icon="timer-outline"
           title="Only Pause stops the clock"
-          subtitle="It runs while the phone is locked. At zero, the exam is submitted."
+          subtitle="Tap the clock to pause. It runs while the phone is locked, and at zero the exam is submitted."
         />
         <ListRow
           icon="check-all"

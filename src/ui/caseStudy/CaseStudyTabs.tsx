@@ -1,20 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CaseStudy } from '../../core/content/types';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
 import { Button } from '../Button';
-import { Segment, SegmentTrack } from '../controls/SegmentedControl';
 import { ScreenControls } from '../layout/ScreenBars';
 import { ScreenBody } from '../layout/ScreenBody';
-import { ListCard } from '../lists/ListCard';
-import { ListRow } from '../lists/ListRow';
 import { Column } from '../Stack';
+import { CaseBrief } from './CaseBrief';
+import { CaseTabBar, type CaseTab } from './CaseTabBar';
 import { ExhibitView } from './ExhibitView';
-
-/** An exhibit's tab is its index. */
-type CaseTab = 'question' | 'brief' | number;
 
 interface CaseStudyTabsProps {
   caseStudy: CaseStudy;
@@ -58,59 +52,28 @@ export function CaseStudyTabs({
     setSelection({ questionId, tab });
   }
 
-  function renderTab(tab: CaseTab, label: string): ReactNode {
-    return (
-      <Segment
-        key={tab}
-        role="tab"
-        label={label}
-        isSelected={selection.tab === tab}
-        onPress={() => selectTab(tab)}
-      />
-    );
-  }
-
   return (
     <>
       <ScreenControls>
-        <SegmentTrack role="tablist">
-          <View>{renderTab('question', 'Question')}</View>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.documentTabs}
-          >
-            {renderTab('brief', 'Brief')}
-            {caseStudy.exhibits.map((exhibit, index) => renderTab(index, exhibit.shortTitle))}
-          </ScrollView>
-        </SegmentTrack>
+        <CaseTabBar
+          exhibits={caseStudy.exhibits}
+          selectedTab={selection.tab}
+          onSelect={selectTab}
+        />
       </ScreenControls>
       <Column isFlexible>
         <TabPanel isVisible={selection.tab === 'question'}>{children}</TabPanel>
         <TabPanel isVisible={selection.tab === 'brief'}>
-          <ScreenBody>
-            <Badge label={`Case study · ${caseStudy.industry}`} />
-            <AppText role="heading" variant="title">
-              {caseStudy.title}
-            </AppText>
-            <AppText>{caseStudy.scenario}</AppText>
-            <ListCard>
-              {caseStudy.exhibits.map((exhibit, index) => (
-                <ListRow
-                  key={index}
-                  icon="file-document-outline"
-                  title={exhibit.shortTitle}
-                  subtitle={exhibit.title}
-                  onPress={() => selectTab(index)}
-                />
-              ))}
-            </ListCard>
-            <Button
-              variant="secondary"
-              label="Go to the question"
-              onPress={() => selectTab('question')}
-            />
-          </ScreenBody>
+          <CaseBrief caseStudy={caseStudy} onOpenExhibit={selectTab} />
+          {initialTab === 'brief' && (
+            <ScreenControls>
+              <Button
+                variant="secondary"
+                label="Go to the question"
+                onPress={() => selectTab('question')}
+              />
+            </ScreenControls>
+          )}
         </TabPanel>
         {caseStudy.exhibits.map((exhibit, index) => (
           <TabPanel key={index} isVisible={selection.tab === index}>
@@ -125,7 +88,6 @@ export function CaseStudyTabs({
 }
 
 const styles = StyleSheet.create({
-  documentTabs: { flexGrow: 1 },
   panel: { position: 'absolute', inset: 0, zIndex: 1 },
   hiddenPanel: { opacity: 0, zIndex: 0, pointerEvents: 'none' },
 });

@@ -1,27 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Exhibit, ExhibitBlock } from '../../core/content/types';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import type { IconName } from '../Icon';
 import { Column, Row } from '../Stack';
 import { useAppTheme } from '../theme/theme';
-import { SPACING } from '../theme/tokens';
+import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
+import { EXHIBIT_BADGES } from './exhibitBadges';
 import { ExhibitTable } from './ExhibitTable';
 
 /** A field whose label and value are both this short shares its line with another. */
 const MAX_HALF_WIDTH_LENGTH = 22;
-
-const EXHIBIT_BADGES: Record<Exhibit['type'], { label: string; icon: IconName }> = {
-  auditPlan: { label: 'Audit plan', icon: 'calendar-text-outline' },
-  procedure: { label: 'Procedure', icon: 'file-document-outline' },
-  log: { label: 'Log', icon: 'table' },
-  auditorNotes: { label: "Auditor's notes", icon: 'note-edit-outline' },
-  correctiveActionForm: { label: 'Corrective action form', icon: 'clipboard-alert-outline' },
-  record: { label: 'Record', icon: 'file-check-outline' },
-};
+/** In a window narrower than this, an exhibit takes half of each screen margin for its tables. */
+const NARROW_WINDOW_WIDTH = 360;
 
 function FieldGrid({ fields }: { fields: { label: string; value: string }[] }): ReactNode {
   const { palette, hasLargeText } = useAppTheme();
@@ -78,30 +71,34 @@ function BlockView({ block }: { block: ExhibitBlock }): ReactNode {
 
 export function ExhibitView({ exhibit }: { exhibit: Exhibit }): ReactNode {
   const { palette } = useAppTheme();
+  const isWindowNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
-    <Card gap="md">
-      <Column gap="sm" style={[styles.header, { borderColor: palette.text }]}>
-        <Row canWrap justify="space-between">
-          <Badge {...EXHIBIT_BADGES[exhibit.type]} />
-          <AppText variant="formula" color="secondaryText">
-            {exhibit.documentNumber}
+    <View style={isWindowNarrow && styles.widened}>
+      <Card gap="md">
+        <Column gap="sm" style={[styles.header, { borderColor: palette.text }]}>
+          <Row canWrap justify="space-between">
+            <Badge {...EXHIBIT_BADGES[exhibit.type]} />
+            <AppText variant="formula" color="secondaryText">
+              {exhibit.documentNumber}
+            </AppText>
+          </Row>
+          <AppText role="heading" variant="heading">
+            {exhibit.title}
           </AppText>
-        </Row>
-        <AppText role="heading" variant="heading">
-          {exhibit.title}
-        </AppText>
-      </Column>
-      {exhibit.blocks.map((block, index) => (
-        <BlockView key={index} block={block} />
-      ))}
-    </Card>
+        </Column>
+        {exhibit.blocks.map((block, index) => (
+          <BlockView key={index} block={block} />
+        ))}
+      </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  widened: { marginHorizontal: -SCREEN_MARGIN / 2 },
   header: { borderBottomWidth: 2, paddingBottom: SPACING.md },
   fieldGrid: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1, borderLeftWidth: 1 },
   field: { flexGrow: 1, borderRightWidth: 1, borderBottomWidth: 1, padding: SPACING.sm },
   listItem: { alignItems: 'flex-start' },
-  marker: { flexShrink: 0, minWidth: SPACING.xl, maxWidth: '100%' },
+  marker: { flexShrink: 0, minWidth: SPACING.xl, maxWidth: '100%', fontVariant: ['tabular-nums'] },
 });

@@ -1,16 +1,29 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Stack';
 import { useAppTheme } from '../theme/theme';
-import { MIN_TARGET_SIZE, RADIUS } from '../theme/tokens';
+import {
+  MAX_CONTENT_WIDTH,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../theme/tokens';
 import { Touchable } from '../Touchable';
 
+const MARK_SIZE = 14;
+
 const CELL_APPEARANCES = {
-  open: { fill: 'surface', border: 'outline', text: 'secondaryText', icon: undefined },
-  answered: { fill: 'primary', border: 'primary', text: 'onTone', icon: undefined },
+  open: { fill: 'surface', border: 'outline', text: 'text', icon: undefined },
+  answered: {
+    fill: 'primaryContainer',
+    border: 'primaryContainer',
+    text: 'primary',
+    icon: 'circle-medium',
+  },
   correct: { fill: 'successContainer', border: 'successContainer', text: 'success', icon: 'check' },
   missed: { fill: 'errorContainer', border: 'errorContainer', text: 'error', icon: 'close' },
 } as const;
@@ -27,28 +40,39 @@ interface QuestionGridProps {
   onSelect: (questionIndex: number) => void;
 }
 
+/** Returns the cell width at which whole columns fill a sheet in a window of `windowWidth`. */
+function getCellWidth(windowWidth: number): number {
+  const rowWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN + SPACING.xs;
+  const columnCount = Math.floor(rowWidth / (MIN_TARGET_SIZE + SPACING.xs));
+  return Math.floor(rowWidth / columnCount) - SPACING.xs;
+}
+
 export function QuestionGrid({ cells, currentIndex, onSelect }: QuestionGridProps): ReactNode {
   const { palette } = useAppTheme();
+  const width = getCellWidth(useWindowDimensions().width);
   return (
-    <Row canWrap>
+    <Row canWrap gap="xs">
       {cells.map(({ questionIndex, status, isFlagged }) => {
         const { fill, border, text, icon } = CELL_APPEARANCES[status];
-        const borderColor = palette[questionIndex === currentIndex ? 'text' : border];
+        const isCurrent = questionIndex === currentIndex;
+        const statusBorder = isFlagged ? 'featuredAccent' : border;
+        const borderColor = palette[isCurrent ? 'text' : statusBorder];
         return (
           <Touchable
             key={questionIndex}
             aria-label={`Question ${questionIndex + 1}, ${status}${isFlagged ? ', flagged' : ''}`}
+            aria-selected={isCurrent}
             onPress={() => onSelect(questionIndex)}
-            style={[styles.cell, { backgroundColor: palette[fill], borderColor }]}
+            style={[styles.cell, { width, backgroundColor: palette[fill], borderColor }]}
           >
             <AppText variant="toolbar" color={text}>
               {questionIndex + 1}
             </AppText>
-            {icon && <Icon name={icon} color={text} size={14} />}
-            {isFlagged && (
-              <View style={[styles.flag, { backgroundColor: palette.featuredAccent }]}>
-                <Icon name="flag" color="featured" size={12} />
-              </View>
+            {(icon !== undefined || isFlagged) && (
+              <Row gap="xs">
+                {icon && <Icon name={icon} color={text} size={MARK_SIZE} />}
+                {isFlagged && <Icon name="flag" color="warning" size={MARK_SIZE} />}
+              </Row>
             )}
           </Touchable>
         );
@@ -59,12 +83,10 @@ export function QuestionGrid({ cells, currentIndex, onSelect }: QuestionGridProp
 
 const styles = StyleSheet.create({
   cell: {
-    width: 51,
     height: MIN_TARGET_SIZE,
     borderRadius: RADIUS.tile,
     borderWidth: 2,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  flag: { position: 'absolute', top: 0, right: 0, padding: 1, borderBottomLeftRadius: 6 },
 });

@@ -4,12 +4,9 @@ import { isPaused } from '../../../core/exam/examClock';
 import type { ExamAttempt } from '../../../core/exam/types';
 import { openExamQuestion, pauseExam } from '../../../state/exam/examThunks';
 import { useAppDispatch } from '../../../state/hooks';
-import { Button } from '../../../ui/Button';
-import { IconButton } from '../../../ui/IconButton';
-import { ScreenFooter } from '../../../ui/layout/ScreenBars';
-import { Row } from '../../../ui/Stack';
 import { useAppNavigation } from '../../navigation';
 import { useGuardedHandler } from '../../shared/useGuardedHandler';
+import { ExamFooter } from './ExamFooter';
 import { ExamGridSheet } from './ExamGridSheet';
 import { ExamHeader } from './ExamHeader';
 import { ExamQuestionView } from './ExamQuestionView';
@@ -17,7 +14,7 @@ import { PausedExam } from './PausedExam';
 import { SubmitExamDialog } from './SubmitExamDialog';
 
 export function ActiveExam({ attempt }: { attempt: ExamAttempt }): ReactNode {
-  const { id: attemptId, currentIndex, questions } = attempt;
+  const attemptId = attempt.id;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [overlay, setOverlay] = useState<'grid' | 'submitDialog' | null>(null);
@@ -28,52 +25,28 @@ export function ActiveExam({ attempt }: { attempt: ExamAttempt }): ReactNode {
     [navigation, dispatch, attemptId],
   );
 
-  function openQuestion(questionIndex: number): void {
+  const openGrid = useGuardedHandler(() => setOverlay('grid'));
+  const openSubmitDialog = useGuardedHandler(() => setOverlay('submitDialog'));
+  const openQuestion = useGuardedHandler((questionIndex: number) => {
     setOverlay(null);
     dispatch(openExamQuestion(attemptId, questionIndex));
-  }
-
-  const isLastQuestion = currentIndex === questions.length - 1;
-  const handleNext = useGuardedHandler(() => {
-    if (isLastQuestion) setOverlay('grid');
-    else openQuestion(currentIndex + 1);
   });
 
   if (isPaused(attempt)) return <PausedExam attempt={attempt} />;
   return (
     <>
-      <ExamHeader attempt={attempt} onOpenGrid={() => setOverlay('grid')} />
+      <ExamHeader attempt={attempt} onOpenGrid={openGrid} />
       <ExamQuestionView attempt={attempt} />
-      <ScreenFooter>
-        <Row>
-          <IconButton
-            isFilled
-            icon="chevron-left"
-            label="Previous question"
-            isDisabled={currentIndex === 0}
-            onPress={() => openQuestion(currentIndex - 1)}
-          />
-          <Button
-            isFlexible
-            variant="secondary"
-            icon="book-open-page-variant-outline"
-            label="Look up"
-            onPress={() => navigation.navigate('ReferenceLookup', { domainFilter: 'all' })}
-          />
-          <Button isFlexible label={isLastQuestion ? 'Finish' : 'Next'} onPress={handleNext} />
-        </Row>
-      </ScreenFooter>
+      <ExamFooter attempt={attempt} onOpenQuestion={openQuestion} onOpenGrid={openGrid} />
       {overlay === 'grid' && (
         <ExamGridSheet
           attempt={attempt}
           onOpenQuestion={openQuestion}
-          onSubmit={() => setOverlay('submitDialog')}
+          onSubmit={openSubmitDialog}
           onDismiss={() => setOverlay(null)}
         />
       )}
-      {overlay === 'submitDialog' && (
-        <SubmitExamDialog attempt={attempt} onDismiss={() => setOverlay(null)} />
-      )}
+      {overlay === 'submitDialog' && <SubmitExamDialog attempt={attempt} onDismiss={openGrid} />}
     </>
   );
 }

@@ -7,6 +7,8 @@ import { Button } from '../../../ui/Button';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import { Row } from '../../../ui/Stack';
 import { QuestionGrid, type GridCell } from '../../../ui/study/QuestionGrid';
+import { ExamCountdown } from './ExamCountdown';
+import { useHasCompactToolbar } from './useHasCompactToolbar';
 
 interface ExamGridSheetProps {
   attempt: ExamAttempt;
@@ -16,11 +18,13 @@ interface ExamGridSheetProps {
 }
 
 export function ExamGridSheet({
-  attempt: { questions, currentIndex },
+  attempt,
   onOpenQuestion,
   onSubmit,
   onDismiss,
 }: ExamGridSheetProps): ReactNode {
+  const { questions, currentIndex } = attempt;
+  const isCompact = useHasCompactToolbar();
   const answeredCount = countAnswered(questions);
   const cells = questions.map(({ answer, isFlagged }, questionIndex): GridCell => ({
     questionIndex,
@@ -30,11 +34,12 @@ export function ExamGridSheet({
   return (
     <BottomSheet
       title="All questions"
+      accessory={!isCompact && <ExamCountdown attempt={attempt} />}
       footer={<Button label="Submit exam" onPress={onSubmit} />}
       onDismiss={onDismiss}
     >
       <Row canWrap>
-        <Badge icon="square-rounded" label={`${answeredCount} answered`} />
+        <Badge icon="circle-medium" label={`${answeredCount} answered`} />
         <Badge icon="square-rounded-outline" label={`${questions.length - answeredCount} open`} />
         <Badge icon="flag" tone="warning" label={`${countFlagged(questions)} flagged`} />
       </Row>

@@ -1,50 +1,35 @@
 import type { ReactNode } from 'react';
 
+import type { QuestionItem } from '../../../core/content/contentItem';
 import type { ExamAttempt } from '../../../core/exam/types';
-import { examFlagToggled, examStrikeToggled } from '../../../state/exam/examSlice';
+import { examStrikeToggled } from '../../../state/exam/examSlice';
 import { chooseExamOption } from '../../../state/exam/examThunks';
 import { useAppDispatch, useContentIndex } from '../../../state/hooks';
-import { AppText } from '../../../ui/AppText';
-import { IconButton } from '../../../ui/IconButton';
-import { Row } from '../../../ui/Stack';
 import { QuestionView } from '../../question/QuestionView';
 import { RemovedContent } from '../../shared/UnavailableContent';
+import { useGuardedHandler } from '../../shared/useGuardedHandler';
 import { ExamPaceBadge } from './ExamPaceBadge';
 
 export function ExamQuestionView({ attempt }: { attempt: ExamAttempt }): ReactNode {
   const { id: attemptId, currentIndex, questions } = attempt;
   const dispatch = useAppDispatch();
   const { itemById } = useContentIndex();
+  const chooseOption = useGuardedHandler((question: QuestionItem, optionIndex: number) =>
+    dispatch(chooseExamOption(attemptId, question, optionIndex)),
+  );
   const examQuestion = questions[currentIndex];
   const question = examQuestion && itemById.get(examQuestion.itemId);
   if (!examQuestion || question?.type !== 'question') return <RemovedContent />;
 
-  const { isFlagged, optionOrder, answer, struckIndexes } = examQuestion;
-  const header = (
-    <Row>
-      <Row isFlexible canWrap>
-        <AppText variant="button">
-          {currentIndex + 1} of {questions.length}
-        </AppText>
-        <ExamPaceBadge attempt={attempt} />
-      </Row>
-      <IconButton
-        icon={isFlagged ? 'flag' : 'flag-outline'}
-        label={isFlagged ? 'Remove flag' : 'Flag question'}
-        color={isFlagged ? 'warning' : 'text'}
-        onPress={() => dispatch(examFlagToggled({ attemptId }))}
-      />
-    </Row>
-  );
   return (
     <QuestionView
-      header={header}
+      header={<ExamPaceBadge attempt={attempt} />}
       question={question}
-      optionOrder={optionOrder}
-      selectedIndex={answer?.selectedIndex}
-      struckIndexes={struckIndexes}
+      optionOrder={examQuestion.optionOrder}
+      selectedIndex={examQuestion.answer?.selectedIndex}
+      struckIndexes={examQuestion.struckIndexes}
       isGraded={false}
-      onSelect={(optionIndex) => dispatch(chooseExamOption(attemptId, question, optionIndex))}
+      onSelect={(optionIndex) => chooseOption(question, optionIndex)}
       onToggleStrike={(optionIndex) => dispatch(examStrikeToggled({ attemptId, optionIndex }))}
     />
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { countAnswered, countFlagged } from '../../../core/exam/examResults';
+import { countAnswered, countFlagged, listScoredQuestions } from '../../../core/exam/examResults';
 import type { ExamAttempt } from '../../../core/exam/types';
 import { formatCount } from '../../../core/format';
 import { submitExam } from '../../../state/exam/examThunks';
-import { useAppDispatch } from '../../../state/hooks';
+import { useAppDispatch, useContentIndex } from '../../../state/hooks';
 import { Notice } from '../../../ui/Notice';
 import { AppDialog } from '../../../ui/overlays/AppDialog';
 
@@ -16,8 +16,9 @@ export function SubmitExamDialog({
   onDismiss: () => void;
 }): ReactNode {
   const dispatch = useAppDispatch();
-  const unansweredCount = attempt.questions.length - countAnswered(attempt.questions);
-  const flaggedCount = countFlagged(attempt.questions);
+  const questions = listScoredQuestions(useContentIndex(), attempt.questions);
+  const unansweredCount = questions.length - countAnswered(questions);
+  const flaggedCount = countFlagged(questions);
   return (
     <AppDialog
       title="Submit the exam?"

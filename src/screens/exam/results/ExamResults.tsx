@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { hasTimedOut } from '../../../core/exam/examClock';
-import { scoreQuestions } from '../../../core/exam/examResults';
+import { countAnswered, scoreQuestions } from '../../../core/exam/examResults';
 import type { ExamAttempt } from '../../../core/exam/types';
-import { formatDuration, formatPercent } from '../../../core/format';
+import { formatCount, formatDuration, formatPercent } from '../../../core/format';
 import { useContentIndex } from '../../../state/hooks';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
@@ -14,15 +14,28 @@ import { ScreenBody } from '../../../ui/layout/ScreenBody';
 import { Notice } from '../../../ui/Notice';
 import { useAppNavigation } from '../../navigation';
 import { BackHeader } from '../../shared/BackHeader';
+import { useGuardedHandler } from '../../shared/useGuardedHandler';
 import { getExamTitle } from '../examTitle';
-import { ChangedAnswers, DomainScores, FormatScores, TopicScores } from './ResultSections';
+import {
+  ChangedAnswers,
+  DomainScores,
+  FormatScores,
+  QuestionTimes,
+  TopicScores,
+} from './ResultSections';
 
 export function ExamResults({ attempt }: { attempt: ExamAttempt }): ReactNode {
   const navigation = useAppNavigation();
   const title = getExamTitle(useContentIndex(), attempt.examFormId);
   const { questions, stopwatch } = attempt;
   const { correctCount, totalCount } = scoreQuestions(questions);
-  const visitedCount = questions.filter(({ msTaken }) => msTaken > 0).length;
+  const unansweredCount = totalCount - countAnswered(questions);
+  const openReview = useGuardedHandler(() =>
+    navigation.navigate('ExamReview', {
+      attemptId: attempt.id,
+      filter: correctCount < totalCount ? 'missed' : 'all',
+    }),
+  );
   return (
     <>
       <BackHeader isModal />
@@ -47,14 +60,16 @@ export function ExamResults({ attempt }: { attempt: ExamAttempt }): ReactNode {
           stats={[
             { label: 'Score', value: formatPercent(correctCount, totalCount) },
             { label: 'Time used', value: formatDuration(stopwatch.accumulatedMs) },
-            {
-              label: 'Per question',
-              value: formatDuration(stopwatch.accumulatedMs / Math.max(1, visitedCount)),
-            },
           ]}
         />
+        {unansweredCount > 0 && (
+          <AppText variant="secondary" color="secondaryText" align="center">
+            You left {formatCount(unansweredCount, 'question')} unanswered.
+          </AppText>
+        )}
         <DomainScores questions={questions} />
         <FormatScores questions={questions} />
+        <QuestionTimes questions={questions} />
         <ChangedAnswers questions={questions} />
         <TopicScores questions={questions} />
         <AppText variant="caption" color="secondaryText" align="center">
@@ -62,15 +77,7 @@ export function ExamResults({ attempt }: { attempt: ExamAttempt }): ReactNode {
         </AppText>
       </ScreenBody>
       <ScreenFooter>
-        <Button
-          label="Review answers"
-          onPress={() =>
-            navigation.navigate('ExamReview', {
-              attemptId: attempt.id,
-              filter: correctCount < totalCount ? 'missed' : 'all',
-            })
-          }
-        />
+        <Button label="Review answers" onPress={openReview} />
       </ScreenFooter>
     </>
   );

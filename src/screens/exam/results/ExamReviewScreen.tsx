@@ -22,6 +22,7 @@ import { QuestionGrid, type GridCell } from '../../../ui/study/QuestionGrid';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { BackHeader } from '../../shared/BackHeader';
 import { BookmarkButton } from '../../shared/BookmarkButton';
+import { useGuardedHandler } from '../../shared/useGuardedHandler';
 import { ReviewedQuestion } from './ReviewedQuestion';
 
 const FILTERS: { value: ExamReviewFilter; title: string }[] = [
@@ -56,8 +57,14 @@ export function ExamReviewScreen({ route }: ScreenProps<'ExamReview'>): ReactNod
   const isLastCell = cellIndex === cells.length - 1;
   const choices = FILTERS.map(({ value, title }) => ({
     value,
-    label: `${title} · ${listReviewCells(questions, value).length}`,
+    label: `${title} (${listReviewCells(questions, value).length})`,
   }));
+
+  const handlePrevious = useGuardedHandler(() => setCellIndex(cellIndex - 1));
+  const handleNext = useGuardedHandler(() => {
+    if (isLastCell) navigation.goBack();
+    else setCellIndex(cellIndex + 1);
+  });
 
   function selectFilter(nextFilter: ExamReviewFilter): void {
     setFilter(nextFilter);
@@ -99,13 +106,9 @@ export function ExamReviewScreen({ route }: ScreenProps<'ExamReview'>): ReactNod
                 icon="chevron-left"
                 label="Previous question"
                 isDisabled={cellIndex === 0}
-                onPress={() => setCellIndex(cellIndex - 1)}
+                onPress={handlePrevious}
               />
-              {isLastCell ? (
-                <Button isFlexible label="Done" onPress={() => navigation.goBack()} />
-              ) : (
-                <Button isFlexible label="Next" onPress={() => setCellIndex(cellIndex + 1)} />
-              )}
+              <Button isFlexible label={isLastCell ? 'Done' : 'Next'} onPress={handleNext} />
             </Row>
           </ScreenFooter>
         </>

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 
+import { MS_PER_EXAM_QUESTION } from '../../../core/exam/examFormat';
 import {
   countChangedAnswers,
+  getMeanMsTaken,
   scoreDomains,
   scoreQuestions,
   scoreTopics,
+  splitByFormat,
 } from '../../../core/exam/examResults';
 import type { ExamQuestion } from '../../../core/exam/types';
-import { formatCount } from '../../../core/format';
+import { formatCount, formatDuration, NO_DATA_TEXT } from '../../../core/format';
 import { useContentIndex } from '../../../state/hooks';
 import { Card } from '../../../ui/Card';
 import { Disclosure } from '../../../ui/controls/Disclosure';
@@ -36,18 +39,44 @@ export function DomainScores({ questions }: SectionProps): ReactNode {
 
 /** Renders nothing for an exam without case studies. */
 export function FormatScores({ questions }: SectionProps): ReactNode {
-  const caseQuestions = questions.filter(({ isInCaseStudy }) => isInCaseStudy);
+  const { standaloneQuestions, caseQuestions } = splitByFormat(questions);
   if (caseQuestions.length === 0) return null;
   return (
     <>
       <SectionHeading title="By format" />
       <Card gap="md">
-        <ScoreBar
-          label="Standalone questions"
-          {...scoreQuestions(questions.filter(({ isInCaseStudy }) => !isInCaseStudy))}
-        />
+        <ScoreBar label="Standalone questions" {...scoreQuestions(standaloneQuestions)} />
         <ScoreBar label="Case studies" {...scoreQuestions(caseQuestions)} />
       </Card>
+    </>
+  );
+}
+
+function formatMeanTime(questions: ExamQuestion[]): string {
+  const meanMs = getMeanMsTaken(questions);
+  return meanMs === undefined ? NO_DATA_TEXT : formatDuration(meanMs);
+}
+
+export function QuestionTimes({ questions }: SectionProps): ReactNode {
+  const { standaloneQuestions, caseQuestions } = splitByFormat(questions);
+  const longestMs = Math.max(0, ...questions.map(({ msTaken }) => msTaken));
+  const stats =
+    caseQuestions.length === 0
+      ? [
+          { label: 'Average', value: formatMeanTime(questions) },
+          { label: 'Longest', value: formatDuration(longestMs) },
+        ]
+      : [
+          { label: 'Standalone', value: formatMeanTime(standaloneQuestions) },
+          { label: 'In a case study', value: formatMeanTime(caseQuestions) },
+        ];
+  return (
+    <>
+      <SectionHeading
+        title="Time per question"
+        caption={`The exam allows ${formatDuration(MS_PER_EXAM_QUESTION)}`}
+      />
+      <StatsCard stats={stats} />
     </>
   );
 }

@@ -19,7 +19,7 @@ export function ReviewedQuestion({ examQuestion }: { examQuestion: ExamQuestion 
 
   const status = (
     <Row canWrap>
-      <Badge icon="timer-outline" label={`${formatDuration(msTaken)} spent`} />
+      {msTaken > 0 && <Badge icon="timer-outline" label={`${formatDuration(msTaken)} spent`} />}
       {!answer && <Badge tone="error" label="Not answered" />}
       {answer && answer.firstResult !== answer.result && (
         <Badge
