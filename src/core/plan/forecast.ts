@@ -11,11 +11,13 @@ import type { StudyContext } from '../studyContext';
 import { MINUTE_MS } from '../time';
 import { wasEverMissed } from './planItems';
 
-export const MAX_FORECAST_DAY_COUNT = 365;
+const MAX_FORECAST_DAY_COUNT = 365;
 
 /** PRIOR_MISS_RATE has the weight of PRIOR_ANSWER_COUNT first answers. */
-const PRIOR_MISS_RATE = 0.5;
+const PRIOR_MISS_RATE = 0.6;
 const PRIOR_ANSWER_COUNT = 20;
+/** Fitted to the model learners of `npm run simulate`, which prints the error of the forecast. */
+const REVIEW_COUNT_FACTOR = 0.75;
 
 /** The work that is left in the whole bank, locked items included. */
 export interface Workload {
@@ -62,12 +64,9 @@ export function computeWorkload(
   };
 }
 
-/**
- * Estimates how often a missed item in `box` is reviewed within `dayCount` days. The intervals grow
- * about geometrically, so the count is logarithmic. `npm run simulate` prints the resulting error.
- */
+/** Estimates how often a missed item in `box` is reviewed within `dayCount` days, lapses included. */
 function estimateReviewCount(box: number, dayCount: number): number {
-  return Math.max(0, Math.log(dayCount) - box);
+  return Math.max(0, REVIEW_COUNT_FACTOR * Math.sqrt(dayCount) - box);
 }
 
 /** Estimates the time that the items missed so far take within `dayCount` days. */
@@ -77,10 +76,11 @@ function estimateBacklogMs({ missedMsByBox }: Workload, dayCount: number): numbe
 
 /** Estimates the time for all unseen items, including the reviews of those that will be missed. */
 function estimateLearningMs({ unseenMs, missRate }: Workload, dayCount: number): number {
-  return unseenMs * (1 + missRate * estimateReviewCount(0, dayCount));
+  // On average, an unseen item gets its first answer halfway through the period.
+  return unseenMs * (1 + missRate * estimateReviewCount(0, dayCount / 2));
 }
 
-/** Returns the number of items that have an answer after `dayCount` (at least 1) more study days. */
+/** Returns the number of items that have an answer after `dayCount` more study days. */
 export function forecastSeenCount(
   workload: Workload,
   dailyMinutes: number,

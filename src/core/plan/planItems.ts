@@ -1,6 +1,6 @@
 import { shuffle } from 'simple-statistics';
 
-import { filterAccessible } from '../access';
+import { canAccess, filterAccessible } from '../access';
 import { groupBy, sortBy } from '../collections';
 import { getItemMode, type ContentItem } from '../content/contentItem';
 import type { DomainId } from '../content/types';
@@ -20,6 +20,15 @@ const NEW_TOPIC_BUDGET_SHARE = 0.4;
 
 export function wasEverMissed({ seen, correct }: ItemProgress): boolean {
   return correct < seen;
+}
+
+/** Returns whether any accessible item is unseen or due. */
+export function hasPlanItems({ contentIndex, progress, isPremium, today }: StudyContext): boolean {
+  const isDue = createDuePredicate(today);
+  return contentIndex.practiceItems.some((item) => {
+    const itemProgress = getItemProgress(progress, item.id);
+    return canAccess(item, isPremium) && (!itemProgress || isDue(itemProgress));
+  });
 }
 
 /** Returns the due items that were ever missed, then the unseen items, then the other due items. */
@@ -45,8 +54,10 @@ function listNewTopicItems(
   { contentIndex, progress }: StudyContext,
   candidates: ContentItem[],
 ): ContentItem[] {
-  const seenItems = contentIndex.practiceItems.filter(({ id }) => getItemProgress(progress, id));
-  const seenTopics = new Set(seenItems.map(({ topic }) => topic));
+  const seenTopics = new Set<string>();
+  for (const { id, topic } of contentIndex.practiceItems) {
+    if (!seenTopics.has(topic) && getItemProgress(progress, id)) seenTopics.add(topic);
+  }
   const itemsByTopic = groupBy(
     candidates.filter(({ topic }) => !seenTopics.has(topic)),
     ({ topic }) => topic,
@@ -86,7 +97,12 @@ export function listPlanItems(context: StudyContext, pace: Pace, budgetMs: numbe
   const domainShares = computeDomainShares(context);
 
   function drawItems(items: ContentItem[], limitMs: number): ContentItem[] {
-    const mixedItems = interleaveDomains(items, (id) => domainShares.get(id) ?? 0, random);
+    // Interleaving sorts its input, so each domain is first cut to the most items that can fit.
+    const maxItemCount = Math.floor(limitMs / Math.min(...Object.values(pace)));
+    const leadingItems = [...groupBy(items, ({ domainId }) => domainId).values()].flatMap(
+      (domainItems) => domainItems.slice(0, maxItemCount),
+    );
+    const mixedItems = interleaveDomains(leadingItems, (id) => domainShares.get(id) ?? 0, random);
     return takeWithinBudget(mixedItems, pace, limitMs);
   }
 

@@ -6,7 +6,7 @@ import { estimateDurationMs, type Pace } from '../session/pace';
 import type { Session } from '../session/types';
 import type { StudyContext } from '../studyContext';
 import { MINUTE_MS, toLocalDate, type LocalDate } from '../time';
-import { listPlanItems } from './planItems';
+import { hasPlanItems, listPlanItems } from './planItems';
 
 const FINAL_WEEK_DAY_COUNT = 7;
 
@@ -65,8 +65,8 @@ export function isFinalWeek(daysUntilExam: number | null): boolean {
 }
 
 /** Distinguishes a day without time left from a bank without due or unseen items. */
-function getEmptyPlan(context: StudyContext, pace: Pace): TodayPlan {
-  if (listPlanItems(context, pace, Infinity).length > 0) return { status: 'done' };
+function getEmptyPlan(context: StudyContext): TodayPlan {
+  if (hasPlanItems(context)) return { status: 'done' };
   const hasLockedItems = context.contentIndex.practiceItems.some(
     (item) => !canAccess(item, context.isPremium),
   );
@@ -84,7 +84,7 @@ export function computeTodayPlan(
   if (goal.activeSession) return { status: 'inProgress', session: goal.activeSession };
 
   const items = goal.isMet ? [] : listPlanItems(context, pace, getRemainingMs(goal));
-  if (items.length === 0) return getEmptyPlan(context, pace);
+  if (items.length === 0) return getEmptyPlan(context);
   const reviewCount = items.filter(({ id }) => getItemProgress(context.progress, id)).length;
   return {
     status: 'ready',

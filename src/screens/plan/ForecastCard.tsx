@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { formatCount, formatPercent } from '../../core/format';
 import { useAppSelector, useContentSelector } from '../../state/hooks';
-import { selectDaysUntilExam, selectWorkload } from '../../state/plan/planSelectors';
+import { selectRemainingStudyDayCount, selectWorkload } from '../../state/plan/planSelectors';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -16,12 +16,12 @@ interface ForecastCardProps {
 
 export function ForecastCard({ dailyMinutes, onSelectMinutes }: ForecastCardProps): ReactNode {
   const workload = useContentSelector(selectWorkload);
-  const daysUntilExam = useAppSelector(selectDaysUntilExam);
+  const studyDayCount = useAppSelector(selectRemainingStudyDayCount);
   const { itemCount, lockedCount } = workload;
   const { summary, advice, seenCount, suggestedMinutes } = describeForecast(
     workload,
     dailyMinutes,
-    daysUntilExam,
+    studyDayCount,
   );
   const freeShareText =
     lockedCount > 0

@@ -32,7 +32,7 @@ export function ReminderCard(): ReactNode {
           icon="bell-outline"
           title="Daily reminder"
           subtitle={
-            hasEnded ? 'Paused until you change the exam date' : 'Not when the plan is done'
+            hasEnded ? 'Paused until you change the exam date' : 'Skipped once the plan is done'
           }
           isOn={isOn}
           onChange={setIsOn}

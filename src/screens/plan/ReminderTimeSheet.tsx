@@ -2,15 +2,32 @@ import type { ReactNode } from 'react';
 
 import { formatTimeOfDay, shiftTimeOfDay, type TimeOfDay } from '../../core/timeOfDay';
 import { Button } from '../../ui/Button';
-import { ChoiceChips } from '../../ui/controls/ChoiceChips';
 import { Field } from '../../ui/controls/Field';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { Stepper } from '../../ui/controls/Stepper';
 import { BottomSheet } from '../../ui/overlays/BottomSheet';
 
 const STEP_MINUTES = 15;
-const TIME_CHOICES = ['06:00', '08:00', '10:00', '12:00', '15:00', '17:00', '19:00', '21:00'].map(
-  (value) => ({ value, label: formatTimeOfDay(value) }),
-);
+const PRESET_GROUPS = [
+  {
+    label: 'Morning',
+    choices: [
+      { value: '06:00', label: '6 AM' },
+      { value: '08:00', label: '8 AM' },
+      { value: '10:00', label: '10 AM' },
+      { value: '12:00', label: 'Noon' },
+    ],
+  },
+  {
+    label: 'Afternoon and evening',
+    choices: [
+      { value: '15:00', label: '3 PM' },
+      { value: '17:00', label: '5 PM' },
+      { value: '19:00', label: '7 PM' },
+      { value: '21:00', label: '9 PM' },
+    ],
+  },
+];
 
 interface ReminderTimeSheetProps {
   time: TimeOfDay;
@@ -40,14 +57,16 @@ export function ReminderTimeSheet({
           onPress: () => onChange(shiftTimeOfDay(time, STEP_MINUTES)),
         }}
       />
-      <Field label="Jump to">
-        <ChoiceChips
-          label="Jump to"
-          choices={TIME_CHOICES}
-          selectedValue={time}
-          onSelect={onChange}
-        />
-      </Field>
+      {PRESET_GROUPS.map(({ label, choices }) => (
+        <Field key={label} label={label}>
+          <SegmentedControl
+            label={label}
+            choices={choices}
+            selectedValue={time}
+            onSelect={onChange}
+          />
+        </Field>
+      ))}
     </BottomSheet>
   );
 }

@@ -26,26 +26,31 @@ export function formatDailyMinutes(dailyMinutes: number): string {
 export function describeForecast(
   workload: Workload,
   dailyMinutes: number,
-  daysUntilExam: number | null,
+  studyDayCount: number | null,
 ): ForecastText {
   const { itemCount, unseenCount, lockedCount } = workload;
   if (unseenCount === 0)
     return { summary: 'You have seen the whole bank. The plan keeps it fresh.' };
 
   const subject = lockedCount > 0 ? 'With Premium, this pace' : 'This pace';
-  if (daysUntilExam === null || daysUntilExam <= 0) {
+  if (studyDayCount === null) {
     const dayCount = forecastRequiredDays(workload, dailyMinutes);
     const duration =
       dayCount === undefined ? 'more than a year' : `about ${formatCount(dayCount, 'day')}`;
     return { summary: `${subject} covers the whole bank in ${duration}.` };
   }
 
-  const seenCount = forecastSeenCount(workload, dailyMinutes, daysUntilExam);
+  const seenCount = forecastSeenCount(workload, dailyMinutes, studyDayCount);
   if (seenCount === itemCount)
     return { summary: `${subject} should cover the whole bank by your exam.`, seenCount };
+  if (studyDayCount === 0)
+    return {
+      summary: `You have seen ${formatPercent(seenCount, itemCount)} of the bank.`,
+      seenCount,
+    };
 
   const summary = `${subject} covers about ${formatPercent(seenCount, itemCount)} of the bank by your exam.`;
-  const suggestedMinutes = forecastRequiredMinutes(workload, daysUntilExam);
+  const suggestedMinutes = forecastRequiredMinutes(workload, studyDayCount);
   if (suggestedMinutes > MAX_DAILY_MINUTES) {
     const advice = `Covering it all would take more than ${formatDailyMinutes(MAX_DAILY_MINUTES)}.`;
     return { summary, advice, seenCount };

@@ -43,3 +43,10 @@ export const selectTodayPlan = createSelector(
 );
 
 export const selectWorkload = createSelector([selectStudyContext, selectPace], computeWorkload);
+
+/** Selects the days that still have a plan before the exam, or null without a future exam date. */
+export function selectRemainingStudyDayCount(state: RootState): number | null {
+  const daysUntilExam = selectDaysUntilExam(state);
+  if (daysUntilExam === null || daysUntilExam <= 0) return null;
+  return selectDailyGoal(state)?.isMet ? daysUntilExam - 1 : daysUntilExam;
+}

@@ -20,7 +20,7 @@ export function Stepper({ valueText, decrement, increment }: StepperProps): Reac
   return (
     <Row justify="space-between">
       <IconButton isFilled icon="minus" {...decrement} />
-      <AppText aria-live="polite" variant="title" align="center">
+      <AppText variant="title" align="center">
         {valueText}
       </AppText>
       <IconButton isFilled icon="plus" {...increment} />

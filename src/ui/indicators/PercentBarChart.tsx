@@ -13,6 +13,8 @@ import { ProgressBar } from './ProgressBar';
 
 const CHART_HEIGHT = 150;
 const BAR_WIDTH_SHARE = 0.64;
+/** The width of the label `100%`. The chart clips what extends beyond its first bar. */
+const MIN_BAR_WIDTH = 34;
 /** Leaves room above a 100% bar for its label. */
 const MAX_CHART_VALUE = 116;
 /** A label may be this much wider than its slot, because its neighbors are shorter. */
@@ -28,7 +30,8 @@ export interface PercentBar {
 function VerticalBars({ bars, width }: { bars: PercentBar[]; width: number }): ReactNode {
   const { palette } = useAppTheme();
   const slotWidth = width / bars.length;
-  const barWidth = slotWidth * BAR_WIDTH_SHARE;
+  const barWidth = Math.max(MIN_BAR_WIDTH, slotWidth * BAR_WIDTH_SHARE);
+  const spacing = slotWidth - barWidth;
   const data = bars.map(({ part, total, tone }) => ({
     value: total === 0 ? 0 : (100 * part) / total,
     frontColor: total === 0 ? palette.outline : palette[tone],
@@ -43,25 +46,27 @@ function VerticalBars({ bars, width }: { bars: PercentBar[]; width: number }): R
   }));
   return (
     <>
-      <BarChart
-        data={data}
-        width={width}
-        height={CHART_HEIGHT}
-        maxValue={MAX_CHART_VALUE}
-        barWidth={barWidth}
-        minHeight={4}
-        spacing={slotWidth - barWidth}
-        initialSpacing={(slotWidth - barWidth) / 2}
-        endSpacing={0}
-        barBorderRadius={8}
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        xAxisThickness={0}
-        xAxisLabelsHeight={0}
-        hideAxesAndRules
-        disableScroll
-        disablePress
-      />
+      <View style={{ marginLeft: spacing / 2 }}>
+        <BarChart
+          data={data}
+          width={width - spacing / 2}
+          height={CHART_HEIGHT}
+          maxValue={MAX_CHART_VALUE}
+          barWidth={barWidth}
+          minHeight={4}
+          spacing={spacing}
+          initialSpacing={0}
+          endSpacing={0}
+          barBorderRadius={8}
+          yAxisLabelWidth={0}
+          yAxisThickness={0}
+          xAxisThickness={0}
+          xAxisLabelsHeight={0}
+          hideAxesAndRules
+          disableScroll
+          disablePress
+        />
+      </View>
       <View style={styles.labels}>
         {bars.map(({ label }) => (
           <AppText

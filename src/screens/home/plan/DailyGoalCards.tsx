@@ -46,8 +46,8 @@ export function ReadyPlanCard({ goal, plan }: { goal: DailyGoal; plan: ReadyPlan
   return (
     <FeaturedCard
       overline="Today's plan"
-      title={countTexts.filter(Boolean).join(', ')}
-      description={`About ${formatMinutes(durationMs)}, where you have the most to gain`}
+      title={formatCount(reviewCount + newCount, 'item')}
+      description={`${countTexts.filter(Boolean).join(', ')}\nAbout ${formatMinutes(durationMs)}`}
       indicator={<GoalRing goal={goal} />}
     >
       <Button

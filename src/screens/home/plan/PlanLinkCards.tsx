@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { useAppSelector, useContentSelector } from '../../../state/hooks';
-import { selectDaysUntilExam, selectWorkload } from '../../../state/plan/planSelectors';
+import {
+  selectDaysUntilExam,
+  selectRemainingStudyDayCount,
+  selectWorkload,
+} from '../../../state/plan/planSelectors';
 import { ListCard } from '../../../ui/lists/ListCard';
 import { ListRow } from '../../../ui/lists/ListRow';
 import { useAppNavigation } from '../../navigation';
@@ -34,14 +38,15 @@ export function PlanSetupCard(): ReactNode {
 export function PlanForecastCard({ dailyMinutes }: { dailyMinutes: number }): ReactNode {
   const workload = useContentSelector(selectWorkload);
   const daysUntilExam = useAppSelector(selectDaysUntilExam);
+  const studyDayCount = useAppSelector(selectRemainingStudyDayCount);
   if (daysUntilExam !== null && daysUntilExam <= 0) return null;
 
-  const { summary, advice } = describeForecast(workload, dailyMinutes, daysUntilExam);
+  const { summary } = describeForecast(workload, dailyMinutes, studyDayCount);
   const minutesText = formatDailyMinutes(dailyMinutes);
   return (
     <PlanLinkCard
       title={daysUntilExam === null ? `${minutesText} · no exam date` : minutesText}
-      subtitle={advice === undefined ? summary : `${summary} ${advice}`}
+      subtitle={summary}
     />
   );
 }
