@@ -22,7 +22,9 @@ export const expoFileService: FileService = {
       const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
       if (!file) return { status: 'cancelled' };
       if (file.size > maxBytes) return { status: 'tooLarge' };
-      return { status: 'picked', text: await file.text() };
+      const text = await file.text();
+      // On Android, `size` is 0 when the file's provider does not report it.
+      return text.length > maxBytes ? { status: 'tooLarge' } : { status: 'picked', text };
     } catch {
       return { status: 'unreadable' };
     }

@@ -13,7 +13,11 @@ const TOAST_PRESETS = { success: 'done', error: 'error', info: 'none' } as const
 const TOAST_DURATION_SECONDS = 3;
 
 export const nativeFeedbackService: FeedbackService = {
-  playHaptic: (kind) => void HAPTIC_PLAYERS[kind](),
+  playHaptic(kind) {
+    HAPTIC_PLAYERS[kind]().catch((error: unknown) => {
+      console.warn(`playHaptic failed for kind "${kind}"`, error);
+    });
+  },
   showToast: (kind, title) =>
     void toast({ title, preset: TOAST_PRESETS[kind], duration: TOAST_DURATION_SECONDS }),
   announceMessage: (message) => AccessibilityInfo.announceForAccessibility(message),
