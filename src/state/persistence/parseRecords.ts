@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { groupBy } from '../../core/collections';
 import { parseJson } from '../../core/parseJson';
 import { settingsSchema } from '../../core/settings';
 import { createEmptyUserData, userDataSchema, type UserData } from '../../core/userData';
@@ -13,23 +14,44 @@ export interface ParsedRecords {
   validRecords: RecordTexts;
 }
 
+type RecordEntry = [recordId: string, value: unknown];
+
 function isCollectionName(name: string): name is keyof UserData {
   return Object.hasOwn(COLLECTION_SCHEMAS, name);
 }
 
-/** Validates each of `records` separately, so that an invalid value costs only that value. */
+/** Returns the valid `entries`. Validating each one separately is slower, so it is the fallback. */
+function parseCollection(schema: z.ZodMiniType<object>, entries: RecordEntry[]): object {
+  const result = schema.safeParse(Object.fromEntries(entries));
+  if (result.success) return result.data;
+  const validEntries = entries.filter(
+    ([recordId, value]) => schema.safeParse({ [recordId]: value }).success,
+  );
+  return schema.parse(Object.fromEntries(validEntries));
+}
+
+/** Omits each invalid record, so that an invalid value costs only that value. */
 export function parseRecords(records: RecordTexts): ParsedRecords {
+  const jsonRecords = [...records]
+    .map(([key, text]) => {
+      const [collectionName, recordId] = splitRecordKey(key);
+      return { key, text, collectionName, recordId, value: parseJson(text) };
+    })
+    .filter(({ value }) => value !== undefined);
+  const recordsByCollectionName = groupBy(jsonRecords, ({ collectionName }) => collectionName);
+
   const userData = createEmptyUserData();
   const validRecords: RecordTexts = new Map();
-  for (const [key, text] of records) {
-    const [collectionName, recordId] = splitRecordKey(key);
-    const value = parseJson(text);
-    if (!isCollectionName(collectionName) || value === undefined) continue;
-    const result = COLLECTION_SCHEMAS[collectionName].safeParse({ [recordId]: value });
-    // The schemas drop an unknown setting and a `__proto__` key without an error.
-    if (!result.success || !Object.hasOwn(result.data, recordId)) continue;
-    Object.assign(userData[collectionName], result.data);
-    validRecords.set(key, text);
+  for (const [collectionName, collectionRecords] of recordsByCollectionName) {
+    if (!isCollectionName(collectionName)) continue;
+    const collection = parseCollection(
+      COLLECTION_SCHEMAS[collectionName],
+      collectionRecords.map(({ recordId, value }) => [recordId, value]),
+    );
+    Object.assign(userData[collectionName], collection);
+    for (const { key, text, recordId } of collectionRecords) {
+      if (Object.hasOwn(collection, recordId)) validRecords.set(key, text);
+    }
   }
   return { userData, validRecords };
 }
