@@ -36,6 +36,7 @@ describe('a valid file', () => {
     ['CRLF line endings', `${JSON.stringify(backup, null, 2)}\n`.replaceAll('\n', '\r\n')],
     ['tab indentation', JSON.stringify(backup, null, '\t')],
     ['another key order', JSON.stringify(backup, reverseKeys)],
+    ['timestamps with an offset', backupText.replaceAll('.000Z', '+00:00')],
     ['an added entitlement', JSON.stringify({ ...backup, entitlement: { premium: true } })],
   ])('parses the same with %s', (_change, text) => {
     expect(parseBackup(text)).toEqual({ status: 'valid', backup });
@@ -119,9 +120,15 @@ describe('a refused file', () => {
 
 describe('describeBackup', () => {
   test('states the date and each kind of content', () => {
-    expect(describeBackup(backup)).toBe(
-      'It is from Mar 1, 2027 and holds 1 answered item, 2 calculations, 1 study day, 1 mock exam, 1 bookmark, 1 study plan.',
-    );
+    expect(describeBackup(backup).split('\n')).toEqual([
+      'It is from Mar 1, 2027 and holds:',
+      '• 1 answered item',
+      '• 2 calculations',
+      '• 1 study day',
+      '• 1 mock exam',
+      '• 1 bookmark',
+      '• 1 study plan',
+    ]);
   });
 
   test('states that a backup of a fresh install holds no progress', () => {

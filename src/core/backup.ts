@@ -58,7 +58,7 @@ export function parseBackup(fileText: string): BackupParseResult {
   return { status: 'valid', backup: backup.data };
 }
 
-/** Returns the sentence that tells the user the date and the contents of a backup. */
+/** Returns the text that tells the user the date and the contents of a backup. */
 export function describeBackup({ exportedAt, userData }: Backup): string {
   const countByNoun = {
     'answered item': Object.keys(userData.progress).length,
@@ -70,9 +70,10 @@ export function describeBackup({ exportedAt, userData }: Backup): string {
     bookmark: Object.keys(userData.bookmarks).length,
     'study plan': userData.settings.dailyMinutes === null ? 0 : 1,
   };
-  const contents = Object.entries(countByNoun)
+  const contentLines = Object.entries(countByNoun)
     .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun));
-  const contentsText = contents.length > 0 ? contents.join(', ') : 'no progress';
-  return `It is from ${formatDate(new Date(exportedAt))} and holds ${contentsText}.`;
+    .map(([noun, count]) => `• ${formatCount(count, noun)}`);
+  const dateText = formatDate(new Date(exportedAt));
+  if (contentLines.length === 0) return `It is from ${dateText} and holds no progress.`;
+  return [`It is from ${dateText} and holds:`, ...contentLines].join('\n');
 }

@@ -9,9 +9,9 @@ import { AppDialog } from '../../ui/overlays/AppDialog';
 const REFUSAL_CAUSES = {
   empty: 'The file is empty.',
   truncated: 'The file is cut short or damaged. Export or download it again.',
-  foreign: 'The file is not a backup from this app.',
+  foreign: 'The file is not a backup from this app. Choose the .json file that you exported.',
   newerVersion: 'The backup is from a newer version of the app. Update the app first.',
-  invalidValue: 'The backup has an invalid value.',
+  invalidValue: 'The backup has an invalid value. Export it again.',
   tooLarge: `The file is larger than ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`,
   unreadable:
     'The file could not be read as text. Save the backup to this phone and choose it again.',
