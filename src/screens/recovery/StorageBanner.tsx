@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { giveFeedback } from '../../state/feedback';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import {
   loadNoticeDismissed,
@@ -17,12 +18,17 @@ const LOAD_MESSAGES = {
   damaged: 'Some saved data was damaged and could not be recovered. Everything else was kept.',
 };
 const UNSAVED_MESSAGE =
-  'Your latest progress is not saved yet. Free some storage space before you close the app.';
+  'Your latest changes are not saved yet. Free some storage space before you close the app.';
 
 /** Reports storage problems above every screen. */
 export function StorageBanner(): ReactNode {
   const dispatch = useAppDispatch();
   const { hasUnsavedChanges, loadNotice } = useAppSelector(selectStorageStatus);
+
+  useEffect(() => {
+    if (hasUnsavedChanges) dispatch(giveFeedback('error', UNSAVED_MESSAGE));
+  }, [dispatch, hasUnsavedChanges]);
+
   if (!hasUnsavedChanges && !loadNotice) return null;
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.banner}>
@@ -39,7 +45,7 @@ export function StorageBanner(): ReactNode {
           {loadNotice && (
             <Notice
               tone="warning"
-              icon="backup-restore"
+              icon={loadNotice === 'recovered' ? 'backup-restore' : 'alert-outline'}
               message={LOAD_MESSAGES[loadNotice]}
               action={{ label: 'OK', onPress: () => dispatch(loadNoticeDismissed()) }}
             />
