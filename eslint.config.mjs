@@ -24,8 +24,22 @@ const OFFLINE_MESSAGE = 'The app makes no network requests of its own.';
 const HERMES_MESSAGE = 'Hermes does not implement this API, although Node and Chromium do.';
 const INJECTION_MESSAGE = 'Pass the implementation in from an entry point instead of branching.';
 
+/** The methods of expo-file-system that use the network. */
+const FILE_TRANSFER_METHODS = [
+  'createDownloadTask',
+  'createUploadTask',
+  'downloadFileAsync',
+  'upload',
+];
+
 const SHIPPED_IMPORT_PATHS = [
   { name: 'expo/fetch', message: OFFLINE_MESSAGE },
+  { name: 'expo-file-system/legacy', message: OFFLINE_MESSAGE },
+  {
+    name: 'expo-file-system',
+    importNames: ['DownloadTask', 'UploadTask'],
+    message: OFFLINE_MESSAGE,
+  },
   {
     name: 'expo-iap',
     importNames: ['kitApi', 'verifyPurchase', 'verifyPurchaseWithProvider'],
@@ -170,6 +184,7 @@ export default defineConfig(
           allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
           message: HERMES_MESSAGE,
         },
+        ...FILE_TRANSFER_METHODS.map((property) => ({ property, message: OFFLINE_MESSAGE })),
         { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
         { property: 'toSorted', message: `${HERMES_MESSAGE} Use [...array].sort().` },
       ],

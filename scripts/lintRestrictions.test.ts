@@ -8,6 +8,8 @@ const REJECTED_CASES = [
   ['src/state/example.ts', 'globalThis.fetch(url);', OFFLINE_MESSAGE],
   ['src/screens/Example.tsx', 'new XMLHttpRequest();', OFFLINE_MESSAGE],
   ['src/adapters/example.ts', 'new WebSocket(url);', OFFLINE_MESSAGE],
+  ['src/adapters/example.ts', 'file.upload(url);', OFFLINE_MESSAGE],
+  ['src/adapters/example.ts', "import { DownloadTask } from 'expo-file-system';", OFFLINE_MESSAGE],
   ['src/adapters/example.ts', "import { fetch } from 'expo/fetch';", OFFLINE_MESSAGE],
   ['src/adapters/example.ts', "import { kitApi } from 'expo-iap';", OFFLINE_MESSAGE],
   ['src/adapters/example.ts', "import { verifyPurchase } from 'expo-iap';", OFFLINE_MESSAGE],
