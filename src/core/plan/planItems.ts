@@ -90,7 +90,7 @@ function takeWithinBudget(items: ContentItem[], pace: Pace, budgetMs: number): C
 
 /**
  * Returns the items of a plan session that takes at most `budgetMs` at `pace`. The draw is seeded
- * by `context.today`, so a preview and the session that follows it hold the same items.
+ * by `context.today`, so equal arguments give equal items.
  */
 export function listPlanItems(context: StudyContext, pace: Pace, budgetMs: number): ContentItem[] {
   const random = createSeededRandom(Number(context.today.replaceAll('-', '')));

@@ -1,4 +1,5 @@
 import { canAccess } from '../access';
+import type { ContentItem } from '../content/contentItem';
 import { sumActivity } from '../progress/activity';
 import { getItemProgress } from '../progress/progressTable';
 import type { DailyActivity } from '../progress/types';
@@ -22,6 +23,7 @@ export interface DailyGoal {
 
 export interface ReadyPlan {
   status: 'ready';
+  items: ContentItem[];
   reviewCount: number;
   newCount: number;
   durationMs: number;
@@ -88,6 +90,7 @@ export function computeTodayPlan(
   const reviewCount = items.filter(({ id }) => getItemProgress(context.progress, id)).length;
   return {
     status: 'ready',
+    items,
     reviewCount,
     newCount: items.length - reviewCount,
     durationMs: estimateDurationMs(items, pace),

@@ -8,11 +8,13 @@ import { IconTile } from '../../ui/IconTile';
 import { SectionHeading } from '../../ui/layout/Headings';
 import { ListCard } from '../../ui/lists/ListCard';
 import { DOMAIN_ICONS } from '../../ui/theme/domainIcons';
+import { useAppTheme } from '../../ui/theme/theme';
 import { TopicRow } from './TopicRow';
 
 export function WeakestTopics(): ReactNode {
   const { domainById } = useContentIndex();
   const weakestTopics = useContentSelector(selectWeakestTopics);
+  const isIconVisible = useAppTheme().textScale <= 1;
   return (
     <>
       <SectionHeading title="Weakest topics" />
@@ -31,7 +33,7 @@ export function WeakestTopics(): ReactNode {
             <TopicRow
               key={code}
               stats={stats}
-              leading={<IconTile icon={DOMAIN_ICONS[domainId]} tone={domainId} />}
+              leading={isIconVisible && <IconTile icon={DOMAIN_ICONS[domainId]} tone={domainId} />}
               caption={`${domainById[domainId].shortName} · ${stats.correctCount} of ${stats.answerCount} right`}
             />
           );

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { computeWorkload } from '../../core/plan/forecast';
 import { computeDailyGoal, computeTodayPlan } from '../../core/plan/todayPlan';
@@ -34,6 +35,8 @@ export const selectDailyGoal = createSelector(
     dailyMinutes === null
       ? null
       : computeDailyGoal(dailyMinutes, today, dailyActivity[today], Object.values(sessions)),
+  // An equal goal keeps its identity, so that starting another session does not recompute the plan.
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** Selects null until a plan is set up. */

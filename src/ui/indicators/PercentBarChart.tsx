@@ -12,6 +12,7 @@ import { useLayoutWidth } from '../useLayoutWidth';
 import { ProgressBar } from './ProgressBar';
 
 const CHART_HEIGHT = 150;
+const MIN_VERTICAL_CHART_WIDTH = 290;
 const BAR_WIDTH_SHARE = 0.64;
 /** The width of the label `100%`. The chart clips what extends beyond its first bar. */
 const MIN_BAR_WIDTH = 34;
@@ -100,10 +101,11 @@ function HorizontalBars({ bars }: { bars: PercentBar[] }): ReactNode {
   );
 }
 
-/** A bar per percentage. The bars turn horizontal when large text would not fit under them. */
+/** A bar per percentage. The bars turn horizontal when their labels would not fit under them. */
 export function PercentBarChart({ title, bars }: { title: string; bars: PercentBar[] }): ReactNode {
   const { hasLargeText } = useAppTheme();
   const [width, handleLayout] = useLayoutWidth();
+  const isNarrow = width > 0 && width < MIN_VERTICAL_CHART_WIDTH;
   const values = bars.map(
     ({ label, part, total }) =>
       `${label} ${total === 0 ? 'no answers' : formatPercent(part, total)}`,
@@ -116,7 +118,7 @@ export function PercentBarChart({ title, bars }: { title: string; bars: PercentB
       onLayout={handleLayout}
       style={styles.chart}
     >
-      {hasLargeText ? (
+      {hasLargeText || isNarrow ? (
         <HorizontalBars bars={bars} />
       ) : (
         width > 0 && <VerticalBars bars={bars} width={width} />

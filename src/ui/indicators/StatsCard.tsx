@@ -5,23 +5,25 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Row } from '../Stack';
 import { useAppTheme } from '../theme/theme';
+import { SPACING } from '../theme/tokens';
 
 export function StatsCard({
   stats,
 }: {
   stats: { label: string; value: string | number }[];
 }): ReactNode {
-  const { hasLargeText } = useAppTheme();
+  // On a small phone, any enlarged label is wider than an equal share of the card.
+  const isTextEnlarged = useAppTheme().textScale > 1;
   return (
     <Card>
-      <Row canWrap={hasLargeText} style={styles.row}>
+      <Row gap="xs" canWrap={isTextEnlarged} style={styles.row}>
         {stats.map(({ label, value }) => (
           <View
             key={label}
             accessible
             role="group"
             aria-label={`${label}: ${value}`}
-            style={hasLargeText ? styles.wrappingStat : styles.equalStat}
+            style={isTextEnlarged ? styles.wrappingStat : styles.equalStat}
           >
             <AppText variant="title" align="center">
               {value}
@@ -37,7 +39,7 @@ export function StatsCard({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  row: { alignItems: 'flex-start', rowGap: SPACING.sm },
   equalStat: { flex: 1 },
   wrappingStat: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import { formatCount, formatMinutes } from '../../../core/format';
 import { createPlanDraft } from '../../../core/plan/planItems';
-import { getRemainingMs, type DailyGoal, type ReadyPlan } from '../../../core/plan/todayPlan';
+import type { DailyGoal, ReadyPlan } from '../../../core/plan/todayPlan';
+import { createItemsDraft } from '../../../core/session/sessionDrafts';
 import type { Session } from '../../../core/session/types';
 import { MINUTE_MS } from '../../../core/time';
 import { useAppSelector } from '../../../state/hooks';
@@ -16,12 +17,7 @@ import { useResumeSession } from '../../shared/useResumeSession';
 import { useStartSession } from '../../shared/useStartSession';
 
 const EXTRA_MINUTES = 10;
-
-function useStartPlan(): (budgetMs: number) => void {
-  const startSession = useStartSession();
-  const pace = useAppSelector(selectPace);
-  return (budgetMs) => startSession((context) => createPlanDraft(context, pace, budgetMs));
-}
+const NO_BREAK_SPACE = '\u00A0';
 
 function GoalRing({ goal: { studiedMs, goalMs } }: { goal: DailyGoal }): ReactNode {
   return (
@@ -37,16 +33,16 @@ function GoalRing({ goal: { studiedMs, goalMs } }: { goal: DailyGoal }): ReactNo
 }
 
 export function ReadyPlanCard({ goal, plan }: { goal: DailyGoal; plan: ReadyPlan }): ReactNode {
-  const startPlan = useStartPlan();
-  const { reviewCount, newCount, durationMs } = plan;
+  const startSession = useStartSession();
+  const { items, reviewCount, newCount, durationMs } = plan;
   const countTexts = [
     reviewCount > 0 && `${reviewCount} to review`,
-    newCount > 0 && `${newCount} new`,
+    newCount > 0 && `${newCount}${NO_BREAK_SPACE}new`,
   ];
   return (
     <FeaturedCard
       overline="Today's plan"
-      title={formatCount(reviewCount + newCount, 'item')}
+      title={formatCount(items.length, 'item')}
       description={`${countTexts.filter(Boolean).join(', ')}\nAbout ${formatMinutes(durationMs)}`}
       indicator={<GoalRing goal={goal} />}
     >
@@ -54,7 +50,7 @@ export function ReadyPlanCard({ goal, plan }: { goal: DailyGoal; plan: ReadyPlan
         variant="featured"
         icon="play"
         label="Start today's plan"
-        onPress={() => startPlan(getRemainingMs(goal))}
+        onPress={() => startSession((context) => createItemsDraft(context, 'plan', items))}
       />
     </FeaturedCard>
   );
@@ -82,7 +78,8 @@ export function InProgressPlanCard({
 }
 
 export function DonePlanCard({ goal }: { goal: DailyGoal }): ReactNode {
-  const startPlan = useStartPlan();
+  const startSession = useStartSession();
+  const pace = useAppSelector(selectPace);
   const streakDayCount = useAppSelector(selectStreakDayCount);
   const streakText =
     streakDayCount > 1 ? `That makes ${streakDayCount} days in a row.` : 'See you tomorrow.';
@@ -97,7 +94,9 @@ export function DonePlanCard({ goal }: { goal: DailyGoal }): ReactNode {
         variant="featured"
         icon="plus"
         label={`Study ${EXTRA_MINUTES} more minutes`}
-        onPress={() => startPlan(EXTRA_MINUTES * MINUTE_MS)}
+        onPress={() =>
+          startSession((context) => createPlanDraft(context, pace, EXTRA_MINUTES * MINUTE_MS))
+        }
       />
     </FeaturedCard>
   );
