@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { DocumentScreen } from '../screens/documents/DocumentScreen';
+import { LicensesScreen } from '../screens/documents/LicensesScreen';
 import { ExamHistoryScreen } from '../screens/exam/ExamHistoryScreen';
 import { ExamIntroScreen } from '../screens/exam/ExamIntroScreen';
 import { ExamScreen } from '../screens/exam/ExamScreen';
@@ -64,6 +65,7 @@ export function RootNavigator(): ReactNode {
           options={{ animation: 'slide_from_bottom' }}
         />
         <Stack.Screen name="Document" component={DocumentScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

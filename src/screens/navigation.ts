@@ -46,6 +46,7 @@ export type StackParamList = {
   ExamReview: { attemptId: string; filter: ExamReviewFilter };
   Paywall: { target?: ContentTarget };
   Document: { documentName: DocumentName };
+  Licenses: undefined;
 };
 
 export interface ScreenProps<Name extends keyof StackParamList> {

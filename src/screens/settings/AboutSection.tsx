@@ -29,6 +29,7 @@ export function AboutSection(): ReactNode {
           title="Terms of use"
           onPress={() => navigation.navigate('Document', { documentName: 'terms' })}
         />
+        <ListRow icon="license" title="Licenses" onPress={() => navigation.navigate('Licenses')} />
       </ListCard>
       <ListCard>
         <ListRow title="Disclaimer" subtitle={DISCLAIMER} />
