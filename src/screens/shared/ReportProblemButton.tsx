@@ -5,6 +5,7 @@ import { useAppDispatch } from '../../state/hooks';
 import { reportProblem } from '../../state/problemReport';
 import { IconButton } from '../../ui/IconButton';
 import { TextButton } from '../../ui/TextButton';
+import { useGuardedHandler } from './useGuardedHandler';
 
 export function ReportProblemButton({
   item,
@@ -14,13 +15,14 @@ export function ReportProblemButton({
   isCompact?: boolean;
 }): ReactNode {
   const dispatch = useAppDispatch();
+  const openReport = useGuardedHandler(() => void dispatch(reportProblem(item)));
   const Control = isCompact ? IconButton : TextButton;
   return (
     <Control
       icon="message-alert-outline"
       label="Report a problem"
       color="secondaryText"
-      onPress={() => void dispatch(reportProblem(item))}
+      onPress={openReport}
     />
   );
 }
