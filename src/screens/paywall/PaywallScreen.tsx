@@ -39,7 +39,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactNode {
   const [isUpgrade] = useState(entitlement.premium);
   const [preferredKind, setPreferredKind] = useState<ProductKind>('lifetime');
   const [productsState, reloadProducts] = useProducts();
-  const { runningAction, message, startPurchase, startRestore } = useStoreActions();
+  const { runningAction, message, startPurchase, startRestore, clearMessage } = useStoreActions();
   useCloseOnUnlock(
     isUpgrade ? entitlement.kind === 'lifetime' : entitlement.premium,
     route.params.target,
@@ -53,6 +53,11 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactNode {
   async function handlePurchase(product: Product): Promise<void> {
     const status = await startPurchase(product.id);
     if (status === 'cancelled' && navigation.isFocused()) navigation.goBack();
+  }
+
+  function handleRetry(): void {
+    clearMessage();
+    reloadProducts();
   }
 
   return (
@@ -96,7 +101,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactNode {
           <Button
             label={isLoading ? 'Loading prices' : 'Try again'}
             isBusy={isLoading}
-            onPress={reloadProducts}
+            onPress={handleRetry}
           />
         )}
       </ScreenFooter>

@@ -15,12 +15,17 @@ interface StoreActions {
   message: StoreMessage | null;
   startPurchase: (productId: string) => Promise<PurchaseStatus>;
   startRestore: () => Promise<void>;
+  clearMessage: () => void;
 }
 
 export function useStoreActions(): StoreActions {
   const dispatch = useAppDispatch();
   const [runningAction, setRunningAction] = useState<StoreActions['runningAction']>(null);
   const [message, setMessage] = useState<StoreMessage | null>(null);
+
+  function clearMessage(): void {
+    setMessage(null);
+  }
 
   function showMessage(name: keyof typeof STORE_MESSAGES): void {
     const { tone, toastTitle } = STORE_MESSAGES[name];
@@ -29,7 +34,7 @@ export function useStoreActions(): StoreActions {
   }
 
   async function startPurchase(productId: string): Promise<PurchaseStatus> {
-    setMessage(null);
+    clearMessage();
     setRunningAction('purchase');
     const status = await dispatch(purchaseProduct(productId));
     setRunningAction(null);
@@ -39,12 +44,12 @@ export function useStoreActions(): StoreActions {
   }
 
   async function startRestore(): Promise<void> {
-    setMessage(null);
+    clearMessage();
     setRunningAction('restore');
     const status = await dispatch(restorePurchases());
     setRunningAction(null);
     if (status !== 'cancelled') showMessage(status === 'failed' ? 'restoreFailed' : status);
   }
 
-  return { runningAction, message, startPurchase, startRestore };
+  return { runningAction, message, startPurchase, startRestore, clearMessage };
 }

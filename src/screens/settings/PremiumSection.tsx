@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import type { Entitlement } from '../../core/entitlement/types';
 import { formatDate } from '../../core/format';
@@ -36,7 +36,9 @@ export function PremiumSection(): ReactNode {
   const description = useAppSelector((state) =>
     describeEntitlement(selectEntitlement(state), selectNowMs(state)),
   );
-  const { runningAction, message, startRestore } = useStoreActions();
+  const { runningAction, message, startRestore, clearMessage } = useStoreActions();
+  // The tab stays mounted, and a later purchase would contradict the outcome of a restore.
+  useEffect(() => navigation.addListener('blur', clearMessage), [navigation, clearMessage]);
   return (
     <>
       <FeaturedCard
