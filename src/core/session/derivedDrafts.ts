@@ -99,7 +99,8 @@ export function getResumedContent(context: DraftContext, session: Session): Resu
     return { items: [...answeredItems, ...availableItems], rounds: [], lockedItemCount };
   }
   // A round also displays its matched terms, so its layout is kept only while every term is available.
-  if (filterAvailable(context, session.items).length === session.items.length) {
+  const roundItems = listRoundItems(session.rounds);
+  if (filterAvailable(context, roundItems).length === roundItems.length) {
     return { items: session.items, rounds: session.rounds, lockedItemCount };
   }
   const rounds = redrawRounds(context, availableItems);

@@ -12,7 +12,8 @@ export interface AnsweredItem extends SessionAnswer {
 }
 
 export interface SessionSummary extends AnswerTotals {
-  newlyMasteredCount: number;
+  /** Null when no answered item counts toward mastery, as in a case study or a calculation set. */
+  newlyMasteredCount: number | null;
   domainTotals: (AnswerTotals & { domain: Domain })[];
   misses: AnsweredItem[];
 }
@@ -28,11 +29,21 @@ function listAnsweredItems(contentIndex: ContentIndex, session: Session): Answer
   });
 }
 
+function countNewlyMastered(
+  contentIndex: ContentIndex,
+  answeredItems: AnsweredItem[],
+): number | null {
+  const practiceItems = new Set(contentIndex.practiceItems);
+  const practiceAnswers = answeredItems.filter(({ item }) => practiceItems.has(item));
+  if (practiceAnswers.length === 0) return null;
+  return practiceAnswers.filter(({ isNewlyMastered }) => isNewlyMastered).length;
+}
+
 export function summarizeSession(contentIndex: ContentIndex, session: Session): SessionSummary {
   const answeredItems = listAnsweredItems(contentIndex, session);
   return {
     ...sumAnswers(session.answers),
-    newlyMasteredCount: session.answers.filter(({ isNewlyMastered }) => isNewlyMastered).length,
+    newlyMasteredCount: countNewlyMastered(contentIndex, answeredItems),
     domainTotals: contentIndex.domains
       .map((domain) => ({
         domain,

@@ -8,6 +8,7 @@ import { selectCurrentSessionItem, selectLastSession } from '../../state/study/s
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenControls } from '../../ui/layout/ScreenBars';
 import { Notice } from '../../ui/Notice';
+import { EmptySession } from './EmptySession';
 import { ItemStep } from './ItemStep';
 import { MatchingStep } from './MatchingStep';
 import { SessionSummary } from './SessionSummary';
@@ -17,7 +18,7 @@ function CurrentStep(): ReactNode {
   const session = useAppSelector(selectLastSession);
   const sessionItem = useAppSelector(selectCurrentSessionItem);
   const item = sessionItem && resolveSessionItem(contentIndex, sessionItem);
-  if (!session) return null;
+  if (!session || session.items.length === 0) return <EmptySession />;
   if (!sessionItem || !item) return <SessionSummary session={session} />;
 
   const round = session.rounds.find(({ termIds }) => termIds.includes(item.id));

@@ -62,6 +62,7 @@ function SummaryActions({ session }: { session: Session }): ReactNode {
 export function SessionSummary({ session }: { session: Session }): ReactNode {
   const { answerCount, correctCount, msTaken, newlyMasteredCount, domainTotals, misses } =
     summarizeSession(useContentIndex(), session);
+  const affectsMastery = newlyMasteredCount !== null;
   const header = (
     <>
       <ScoreHeader
@@ -74,7 +75,7 @@ export function SessionSummary({ session }: { session: Session }): ReactNode {
         stats={[
           { label: 'Time', value: formatDuration(msTaken) },
           { label: 'Accuracy', value: formatPercent(correctCount, answerCount) },
-          { label: 'Mastered', value: `+${newlyMasteredCount}` },
+          ...(affectsMastery ? [{ label: 'Mastered', value: `+${newlyMasteredCount}` }] : []),
         ]}
       />
       {domainTotals.length > 0 && (
@@ -95,7 +96,11 @@ export function SessionSummary({ session }: { session: Session }): ReactNode {
         <Notice
           tone="success"
           icon="check-circle"
-          message="No misses. Three right answers in a row master an item."
+          message={
+            affectsMastery
+              ? 'No misses. Three right answers in a row master an item.'
+              : 'No misses.'
+          }
         />
       )}
     </>
