@@ -44,7 +44,7 @@ export function EntryDetail({ entry }: { entry: ReferenceEntry }): ReactNode {
             <AppText>{entry.detail}</AppText>
           </Card>
         )}
-        <SectionHeading title="Related" />
+        {entry.related.length > 0 && <SectionHeading title="Related" />}
         <RelatedEntries entryIds={entry.related} />
         <ReportProblemButton item={entry} />
       </ScreenBody>

@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { groupBy } from '../../core/collections';
 import { getEntryInitial } from '../../core/content/alphabet';
@@ -50,6 +51,11 @@ export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter 
     label: `${title} · ${resultsByType.get(value)?.length ?? 0}`,
   }));
 
+  function openLetterIndex(): void {
+    Keyboard.dismiss();
+    setIsLetterIndexOpen(true);
+  }
+
   function scrollToLetter(letter: string): void {
     setIsLetterIndexOpen(false);
     listRef.current?.scrollToHeading(letter);
@@ -67,7 +73,7 @@ export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter 
               isFilled
               icon="sort-alphabetical-variant"
               label="Jump to a letter"
-              onPress={() => setIsLetterIndexOpen(true)}
+              onPress={openLetterIndex}
             />
           )}
         </Row>

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { canAccess } from '../../core/access';
 import { getItemPrompt } from '../../core/content/contentItem';
@@ -54,6 +55,11 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): ReactNode {
   const filterText = describeTopicFilter(contentIndex, filter);
   const filteredResults = results.filter(({ item }) => matchesTopicFilter(item, filter));
 
+  function openFilter(): void {
+    Keyboard.dismiss();
+    setIsFilterOpen(true);
+  }
+
   function showAll(): void {
     setQuery('');
     setFilter(ALL_TOPICS);
@@ -62,7 +68,7 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): ReactNode {
   return (
     <Screen>
       <BackHeader title={title}>
-        <TextButton icon="filter-variant" label="Topics" onPress={() => setIsFilterOpen(true)} />
+        <TextButton icon="filter-variant" label="Topics" onPress={openFilter} />
       </BackHeader>
       <ScreenControls>
         <SearchField label={`Search ${itemNoun}s`} query={query} onChange={setQuery} />

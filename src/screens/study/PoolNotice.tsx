@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { DomainFilter } from '../../core/content/types';
 import { formatCount } from '../../core/format';
 import { getMinimumPoolSize, type StudyMode } from '../../core/selection/studyPool';
 import { Notice } from '../../ui/Notice';
@@ -7,19 +8,27 @@ import { STUDY_MODE_DETAILS } from '../shared/studyModes';
 
 interface Pool {
   mode: StudyMode;
+  domainFilter: DomainFilter;
   length: number;
   poolCount: number;
   accessibleCount: number;
 }
 
-function describePool({ mode, length, poolCount, accessibleCount }: Pool): string | undefined {
+function describePool({
+  mode,
+  domainFilter,
+  length,
+  poolCount,
+  accessibleCount,
+}: Pool): string | undefined {
   const { itemNoun } = STUDY_MODE_DETAILS[mode];
   const minimumCount = getMinimumPoolSize(mode);
   if (mode === 'review' && poolCount === 0) {
     return 'Nothing to review yet. Items come here when you miss them, bookmark them or they fall due.';
   }
   if (accessibleCount < minimumCount) {
-    return `This needs at least ${formatCount(minimumCount, `unlocked ${itemNoun}`)}. Choose another domain.`;
+    const requirement = `This needs at least ${formatCount(minimumCount, `unlocked ${itemNoun}`)}.`;
+    return domainFilter === 'all' ? requirement : `${requirement} Choose another domain.`;
   }
   if (accessibleCount >= length) return undefined;
   if (accessibleCount < poolCount) {

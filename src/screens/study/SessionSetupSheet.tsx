@@ -96,6 +96,7 @@ export function SessionSetupSheet({
       </Field>
       <PoolNotice
         mode={mode}
+        domainFilter={domainFilter}
         length={length}
         poolCount={pool.length}
         accessibleCount={accessibleItems.length}
