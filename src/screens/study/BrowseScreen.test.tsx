@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+
+import { buildDrill, buildFlashcard, buildQuestion } from '../../../test/builders/content';
+import { renderApp } from '../../../test/renderApp';
+import { listButtonLabels, openBrowseList, openSetupSheet } from '../../../test/studyActions';
+import { pressButton, pressRadio, typeSearchQuery } from '../../../test/userActions';
+
+const CARD_ROW_PATTERN = /^Define/;
+const ethicsCard = buildFlashcard({ domainId: 'D1', front: 'Define ethics', isPreview: false });
+const scopeCard = buildFlashcard({ topic: 'II.A.1', front: 'Define scope' });
+const competenceCard = buildFlashcard({ topic: 'II.A.2', front: 'Define competence' });
+const question = buildQuestion();
+const drill = buildDrill();
+const content = {
+  flashcards: [competenceCard, scopeCard, ethicsCard],
+  questions: [question],
+  drills: [drill],
+};
+
+async function browseAsPremium(modeTitle = 'Flashcards') {
+  const app = await renderApp({ content, isPremium: true });
+  await openBrowseList(modeTitle);
+  return app;
+}
+
+test('lists the items in the order of the topic outline', async () => {
+  await browseAsPremium();
+
+  expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual([
+    'Define ethics',
+    'Define scope',
+    'Define competence',
+  ]);
+});
+
+test('lists the locked items last for a free user', async () => {
+  await renderApp({ content });
+
+  await openBrowseList('Flashcards');
+
+  expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual([
+    'Define scope',
+    'Define competence',
+    'Define ethics, locked',
+  ]);
+});
+
+describe('search', () => {
+  test('keeps only the matching items', async () => {
+    await browseAsPremium();
+
+    await typeSearchQuery('scope');
+
+    expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual(['Define scope']);
+  });
+
+  test('without a result shows "No matches"', async () => {
+    await browseAsPremium();
+
+    await typeSearchQuery('zzzq');
+
+    expect(screen.getByRole('heading', { name: 'No matches' })).toBeOnTheScreen();
+  });
+
+  test('is cleared by "Show everything"', async () => {
+    await browseAsPremium();
+    await typeSearchQuery('zzzq');
+
+    await pressButton('Show everything');
+
+    expect(screen.getByText('3 cards · All topics')).toBeOnTheScreen();
+  });
+});
+
+describe('the topic filter', () => {
+  async function selectAuditorSelectionTopic() {
+    await pressButton('Topics');
+    await pressRadio('Process');
+    await pressRadio('Auditor selection');
+    await pressButton('Done');
+  }
+
+  test('starts with the domain of the setup sheet', async () => {
+    await renderApp({ content, isPremium: true });
+    await openSetupSheet('Flashcards');
+    await pressRadio('Fundamentals');
+
+    await pressButton('Browse cards');
+
+    expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual(['Define ethics']);
+  });
+
+  test('keeps only the items of the selected topic', async () => {
+    await browseAsPremium();
+
+    await selectAuditorSelectionTopic();
+
+    expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual(['Define competence']);
+  });
+
+  test('is named beside the item count', async () => {
+    await browseAsPremium();
+
+    await selectAuditorSelectionTopic();
+
+    expect(screen.getByText('1 card · Auditor selection')).toBeOnTheScreen();
+  });
+
+  test('dismisses the keyboard, which would cover its sheet', async () => {
+    await browseAsPremium();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Topics');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+});
+
+describe.each([
+  ['Flashcards', scopeCard.front, scopeCard.back],
+  ['Practice questions', question.stem, question.explanation],
+  ['True or false', drill.statement, drill.explanation],
+])('an item opened from the list of %s', (modeTitle, prompt, answerText) => {
+  test('shows its answer', async () => {
+    await browseAsPremium(modeTitle);
+
+    await pressButton(prompt);
+
+    expect(screen.getByText(answerText)).toBeOnTheScreen();
+  });
+
+  test('records no progress', async () => {
+    const { readSavedData } = await browseAsPremium(modeTitle);
+    const expectedData = readSavedData();
+
+    await pressButton(prompt);
+
+    expect(readSavedData()).toEqual(expectedData);
+  });
+});
