@@ -7,7 +7,7 @@ import { Column, Row } from '../Stack';
 import { useAppTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import { useLayoutWidth } from '../useLayoutWidth';
-import { COLUMN_GAP, HEADING_VARIANT, layOutTable, type Table } from './tableLayout';
+import { HEADING_VARIANT, layOutTable, type Table } from './tableLayout';
 
 function describeRow(columns: string[], cells: string[]): string {
   return columns.map((heading, index) => `${heading}: ${cells[index] || 'blank'}`).join(', ');
@@ -19,7 +19,7 @@ export function ExhibitTable({ columns, rows }: Table): ReactNode {
   const [availableWidth, handleLayout] = useLayoutWidth();
   const borderStyle = { borderColor: palette.outline };
   const isMeasured = availableWidth > 0;
-  const { cellVariant, columnWidths, isOverflowing } = layOutTable(
+  const { cellVariant, columnWidths, columnGap, isOverflowing } = layOutTable(
     { columns, rows },
     availableWidth,
     textScale,
@@ -42,7 +42,7 @@ export function ExhibitTable({ columns, rows }: Table): ReactNode {
         tabIndex={isOverflowing ? 0 : undefined}
       >
         <View style={[styles.table, borderStyle]}>
-          <View aria-hidden style={[styles.row, styles.headingRow]}>
+          <View aria-hidden style={[styles.row, styles.headingRow, { columnGap }]}>
             {columns.map((heading, index) => (
               <AppText
                 key={index}
@@ -60,7 +60,7 @@ export function ExhibitTable({ columns, rows }: Table): ReactNode {
               accessible
               role="group"
               aria-label={describeRow(columns, cells)}
-              style={[styles.row, styles.bodyRow, borderStyle]}
+              style={[styles.row, styles.bodyRow, borderStyle, { columnGap }]}
             >
               {cells.map((cell, index) => (
                 <AppText key={index} variant={cellVariant} style={{ width: columnWidths[index] }}>
@@ -78,7 +78,7 @@ export function ExhibitTable({ columns, rows }: Table): ReactNode {
 const styles = StyleSheet.create({
   unmeasured: { opacity: 0 },
   table: { borderBottomWidth: 1 },
-  row: { flexDirection: 'row', gap: COLUMN_GAP, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', paddingVertical: SPACING.sm },
   headingRow: { alignItems: 'flex-end' },
   bodyRow: { borderTopWidth: 1 },
 });

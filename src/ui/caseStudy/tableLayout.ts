@@ -5,8 +5,12 @@ import { estimateTextWidth, LABEL_FONT_SIZE } from '../../core/figures/layout/la
 import { getFontStyle } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 
-export const COLUMN_GAP = SPACING.sm;
 export const HEADING_VARIANT = 'badge';
+
+const MIN_COLUMN_GAP = SPACING.sm;
+const MAX_COLUMN_GAP = SPACING.lg;
+/** The share of the spare width that may widen the gaps instead of the columns. */
+const GAP_SHARE = 0.35;
 
 /** A cell of up to this width, such as a date, never wraps. */
 const MAX_UNWRAPPED_WIDTH_EM = 4;
@@ -24,6 +28,7 @@ export interface Table {
 export interface TableLayout {
   cellVariant: CellVariant;
   columnWidths: number[];
+  columnGap: number;
   isOverflowing: boolean;
 }
 
@@ -60,7 +65,7 @@ function measureColumns(
 }
 
 function getSpareWidth(sizes: ColumnSize[], availableWidth: number): number {
-  const gapWidth = COLUMN_GAP * (sizes.length - 1);
+  const gapWidth = MIN_COLUMN_GAP * (sizes.length - 1);
   return availableWidth - gapWidth - sum(sizes.map(({ minWidth }) => minWidth));
 }
 
@@ -90,9 +95,17 @@ export function layOutTable(table: Table, availableWidth: number, textScale: num
   const cellVariant = fitsSecondaryText ? 'secondary' : 'caption';
   const sizes = measureColumns(table, cellVariant, textScale);
   const spareWidth = getSpareWidth(sizes, availableWidth);
+  const isOverflowing = spareWidth < 0;
+  const freeWidth = isOverflowing ? 0 : spareWidth;
+  const gapCount = sizes.length - 1;
+  const gapIncrease = Math.min(
+    MAX_COLUMN_GAP - MIN_COLUMN_GAP,
+    (freeWidth * GAP_SHARE) / Math.max(1, gapCount),
+  );
   return {
     cellVariant,
-    columnWidths: distributeWidth(sizes, Math.max(0, spareWidth)),
-    isOverflowing: spareWidth < 0,
+    columnWidths: distributeWidth(sizes, freeWidth - gapIncrease * gapCount),
+    columnGap: MIN_COLUMN_GAP + gapIncrease,
+    isOverflowing,
   };
 }

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { chunk } from 'simple-statistics';
 
 import { AppText } from '../AppText';
+import { SegmentedControl } from '../controls/SegmentedControl';
 import { Icon } from '../Icon';
-import { Row } from '../Stack';
+import { Column, Row } from '../Stack';
 import { useAppTheme } from '../theme/theme';
 import {
   MAX_CONTENT_WIDTH,
@@ -14,6 +16,9 @@ import {
 } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 
+const PAGE_SIZE = 60;
+const NO_PAGE_INDEX = -1;
+const CELL_PITCH = MIN_TARGET_SIZE + SPACING.xs;
 const MARK_SIZE = 14;
 
 const CELL_APPEARANCES = {
@@ -40,48 +45,88 @@ interface QuestionGridProps {
   onSelect: (questionIndex: number) => void;
 }
 
-/** Returns the cell width at which whole columns fill a sheet in a window of `windowWidth`. */
-function getCellWidth(windowWidth: number): number {
-  const rowWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN + SPACING.xs;
-  const columnCount = Math.floor(rowWidth / (MIN_TARGET_SIZE + SPACING.xs));
-  return Math.floor(rowWidth / columnCount) - SPACING.xs;
+interface CellButtonProps {
+  cell: GridCell;
+  width: number;
+  isCurrent: boolean;
+  onPress: () => void;
 }
 
-export function QuestionGrid({ cells, currentIndex, onSelect }: QuestionGridProps): ReactNode {
+/** Returns the columns that fill a sheet in a window of `windowWidth`. */
+function getColumnLayout(windowWidth: number): { columnCount: number; cellWidth: number } {
+  const rowWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN + SPACING.xs;
+  const columnCount = Math.floor(rowWidth / CELL_PITCH);
+  return { columnCount, cellWidth: Math.floor(rowWidth / columnCount) - SPACING.xs };
+}
+
+function formatPageRange(page: GridCell[]): string {
+  const questionNumbers = page.map(({ questionIndex }) => questionIndex + 1);
+  const firstNumber = Math.min(...questionNumbers);
+  return page.length === 1 ? String(firstNumber) : `${firstNumber}–${Math.max(...questionNumbers)}`;
+}
+
+function CellButton({ cell, width, isCurrent, onPress }: CellButtonProps): ReactNode {
   const { palette } = useAppTheme();
-  const width = getCellWidth(useWindowDimensions().width);
+  const { questionIndex, status, isFlagged } = cell;
+  const { fill, border, text, icon } = CELL_APPEARANCES[status];
+  const statusBorder = isFlagged ? 'featuredAccent' : border;
+  const borderColor = palette[isCurrent ? 'text' : statusBorder];
   return (
-    <Row canWrap gap="xs">
-      {cells.map(({ questionIndex, status, isFlagged }) => {
-        const { fill, border, text, icon } = CELL_APPEARANCES[status];
-        const isCurrent = questionIndex === currentIndex;
-        const statusBorder = isFlagged ? 'featuredAccent' : border;
-        const borderColor = palette[isCurrent ? 'text' : statusBorder];
-        return (
-          <Touchable
-            key={questionIndex}
-            aria-label={`Question ${questionIndex + 1}, ${status}${isFlagged ? ', flagged' : ''}`}
-            aria-selected={isCurrent}
-            onPress={() => onSelect(questionIndex)}
-            style={[styles.cell, { width, backgroundColor: palette[fill], borderColor }]}
-          >
-            <AppText variant="toolbar" color={text}>
-              {questionIndex + 1}
-            </AppText>
-            {(icon !== undefined || isFlagged) && (
-              <Row gap="xs">
-                {icon && <Icon name={icon} color={text} size={MARK_SIZE} />}
-                {isFlagged && <Icon name="flag" color="warning" size={MARK_SIZE} />}
-              </Row>
-            )}
-          </Touchable>
-        );
-      })}
-    </Row>
+    <Touchable
+      aria-label={`Question ${questionIndex + 1}, ${status}${isFlagged ? ', flagged' : ''}`}
+      aria-selected={isCurrent}
+      onPress={onPress}
+      style={[styles.cell, { width, backgroundColor: palette[fill], borderColor }]}
+    >
+      <AppText variant="toolbar" color={text}>
+        {questionIndex + 1}
+      </AppText>
+      <Row gap="xs">
+        {icon && <Icon name={icon} color={text} size={MARK_SIZE} />}
+        {isFlagged && <Icon name="flag" color="warning" size={MARK_SIZE} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+/** Splits more than PAGE_SIZE `cells` into pages, and starts on the page of `currentIndex`. */
+export function QuestionGrid({ cells, currentIndex, onSelect }: QuestionGridProps): ReactNode {
+  const { columnCount, cellWidth } = getColumnLayout(useWindowDimensions().width);
+  const pages = chunk(cells, PAGE_SIZE);
+  const [pageIndex, setPageIndex] = useState(
+    pages.findIndex((page) => page.some(({ questionIndex }) => questionIndex === currentIndex)),
+  );
+  // The sheet paints first, and the cells follow in a background render.
+  const renderedPageIndex = useDeferredValue(pageIndex, NO_PAGE_INDEX);
+  // Every page is as high as the first, so that a page change does not resize the sheet.
+  const rowCount = Math.ceil(Math.min(cells.length, PAGE_SIZE) / columnCount);
+  return (
+    <Column gap="sm">
+      {pages.length > 1 && (
+        <SegmentedControl
+          label="Questions to show"
+          choices={pages.map((page, index) => ({ value: index, label: formatPageRange(page) }))}
+          selectedValue={pageIndex}
+          onSelect={setPageIndex}
+        />
+      )}
+      <Row canWrap gap="xs" style={[styles.page, { minHeight: rowCount * CELL_PITCH }]}>
+        {pages[renderedPageIndex]?.map((cell) => (
+          <CellButton
+            key={cell.questionIndex}
+            cell={cell}
+            width={cellWidth}
+            isCurrent={cell.questionIndex === currentIndex}
+            onPress={() => onSelect(cell.questionIndex)}
+          />
+        ))}
+      </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { alignContent: 'flex-start' },
   cell: {
     height: MIN_TARGET_SIZE,
     borderRadius: RADIUS.tile,
