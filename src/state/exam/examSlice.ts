@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { isPaused } from '../../core/exam/examClock';
+import { clampToDeadline, isPaused } from '../../core/exam/examClock';
 import type { ExamAttempt, ExamQuestion } from '../../core/exam/types';
 import type { AnswerResult } from '../../core/progress/types';
 import { startStopwatch } from '../../core/stopwatch';
@@ -31,12 +31,15 @@ export const examSlice = createSlice({
     examStarted(attempts, { payload: attempt }: PayloadAction<ExamAttempt>) {
       attempts[attempt.id] = attempt;
     },
-    /** Adds the time since the last checkpoint to the current question, and runs the clock from `nowMs`. */
+    /**
+     * Adds the time since the last checkpoint, up to `timeLimitMs`, to the current question, and
+     * runs the clock from `nowMs`.
+     */
     examClockCheckpointed(attempts, { payload }: AttemptAction<{ nowMs: number }>) {
       const attempt = findActiveAttempt(attempts, payload.attemptId);
       const question = attempt?.questions[attempt.currentIndex];
       if (!attempt || !question) return;
-      const stopwatch = startStopwatch(attempt.stopwatch, payload.nowMs);
+      const stopwatch = startStopwatch(attempt.stopwatch, clampToDeadline(attempt, payload.nowMs));
       question.msTaken += stopwatch.accumulatedMs - attempt.stopwatch.accumulatedMs;
       attempt.stopwatch = stopwatch;
     },

@@ -54,12 +54,7 @@ function checkpointExamClock(): AppThunk {
   return (dispatch, getState, { clock }) => {
     const attempt = selectActiveExam(getState());
     if (!attempt || isPaused(attempt)) return;
-    dispatch(
-      examClockCheckpointed({
-        attemptId: attempt.id,
-        nowMs: clampToDeadline(attempt, clock.getNowMs()),
-      }),
-    );
+    dispatch(examClockCheckpointed({ attemptId: attempt.id, nowMs: clock.getNowMs() }));
   };
 }
 
