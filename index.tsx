@@ -3,6 +3,7 @@ import { registerRootComponent, uuid } from 'expo';
 import { contentPack } from './content/contentPack';
 import { appStateLifecycleService } from './src/adapters/appStateLifecycleService';
 import { createExpoReminderService } from './src/adapters/createExpoReminderService';
+import { dimensionsTextScaleService } from './src/adapters/dimensionsTextScaleService';
 import { expoFileService } from './src/adapters/expoFileService';
 import { createMmkvInstances } from './src/adapters/mmkvStorage';
 import { nativeFeedbackService } from './src/adapters/nativeFeedbackService';
@@ -24,6 +25,7 @@ const services: Services = {
   share: nativeShareService,
   files: expoFileService,
   reminders: createExpoReminderService(),
+  systemTextScale: dimensionsTextScaleService,
 };
 
 registerRootComponent(() => <App services={services} contentPack={contentPack} />);

@@ -1,5 +1,6 @@
 import { createAdjustableClock } from '../dev/fakes/createAdjustableClock';
 import { createFakePurchaseService } from '../dev/fakes/createFakePurchaseService';
+import { createFakeTextScaleService } from '../dev/fakes/createFakeTextScaleService';
 import { createMemoryInstances, createMemoryStorage } from '../dev/fakes/createMemoryStorage';
 import { createSeededRandom } from '../src/core/random';
 import { START_TIME_MS } from './builders/userData';
@@ -31,6 +32,7 @@ export function createTestServices() {
     feedback: { playHaptic: jest.fn(), showToast: jest.fn(), announceMessage: jest.fn() },
     lifecycle: createFakeLifecycleService(),
     reminders: createFakeReminderService(),
+    systemTextScale: createFakeTextScaleService(1),
     share: { shareText: jest.fn().mockResolvedValue('closed') },
     files: {
       shareJsonFile: jest.fn().mockResolvedValue('closed'),

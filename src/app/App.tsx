@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -11,7 +11,7 @@ import type { Services } from '../services/Services';
 import { createAppStore } from '../state/createAppStore';
 import { ContentIndexContext } from '../state/hooks';
 import { AppContent } from './AppContent';
-import { ThemeProvider } from './ThemeProvider';
+import { SystemTextScaleContext, ThemeProvider } from './ThemeProvider';
 import { useAreFontsReady } from './useAreFontsReady';
 
 interface AppProps {
@@ -23,22 +23,26 @@ interface AppProps {
 export function App({ services, contentPack }: AppProps): ReactNode {
   const [contentIndex] = useState(() => createContentIndex(contentPack));
   const [store] = useState(() => createAppStore({ ...services, contentIndex }));
+  const { subscribeToTextScale, getTextScale } = services.systemTextScale;
+  const systemTextScale = useSyncExternalStore(subscribeToTextScale, getTextScale);
   // The splash screen stays until the first content appears.
   if (!useAreFontsReady()) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {store ? (
-          <Provider store={store}>
-            <ContentIndexContext value={contentIndex}>
-              <AppContent />
-            </ContentIndexContext>
-          </Provider>
-        ) : (
-          <ThemeProvider theme={DEFAULT_SETTINGS.theme} textScale={DEFAULT_SETTINGS.textScale}>
-            <NewerDataScreen />
-          </ThemeProvider>
-        )}
+        <SystemTextScaleContext value={systemTextScale}>
+          {store ? (
+            <Provider store={store}>
+              <ContentIndexContext value={contentIndex}>
+                <AppContent />
+              </ContentIndexContext>
+            </Provider>
+          ) : (
+            <ThemeProvider theme={DEFAULT_SETTINGS.theme} textScale={DEFAULT_SETTINGS.textScale}>
+              <NewerDataScreen />
+            </ThemeProvider>
+          )}
+        </SystemTextScaleContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -7,6 +7,7 @@ import type { LifecycleService } from './LifecycleService';
 import type { PurchaseService } from './PurchaseService';
 import type { ReminderService } from './ReminderService';
 import type { ShareService } from './ShareService';
+import type { TextScaleService } from './TextScaleService';
 
 /** Everything that the app needs from the device. An entry point passes it to `<App>`. */
 export interface Services {
@@ -20,4 +21,5 @@ export interface Services {
   share: ShareService;
   files: FileService;
   reminders: ReminderService;
+  systemTextScale: TextScaleService;
 }

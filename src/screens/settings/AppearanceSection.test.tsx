@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 
 import { buildDrill } from '../../../test/builders/content';
+import { createTestServices } from '../../../test/createTestServices';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, pressRadio, pressTab, startModeSession } from '../../../test/userActions';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../../ui/theme/palettes';
@@ -10,8 +11,9 @@ import { TEXT_VARIANTS } from '../../ui/theme/tokens';
 async function openSettings({ systemScheme = 'light', systemFontScale = 1 } = {}) {
   // React Native's Jest preset replaces useColorScheme with a mock function.
   jest.mocked(useColorScheme).mockReturnValue(systemScheme);
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: systemFontScale } });
-  const app = await renderApp({ content: { drills: [buildDrill()] } });
+  const services = createTestServices();
+  services.systemTextScale.setTextScale(systemFontScale);
+  const app = await renderApp({ services, content: { drills: [buildDrill()] } });
   await pressTab('Settings');
   return app;
 }
