@@ -14,9 +14,11 @@ const MIN_FRAMED_WINDOW_WIDTH = 900;
 export function DevShell({
   services,
   contentPack,
+  hasDevTab,
 }: {
   services: DevServices;
   contentPack: ContentPack;
+  hasDevTab: boolean;
 }): ReactNode {
   const [launchCount, setLaunchCount] = useState(0);
   const [areControlsOpen, setAreControlsOpen] = useState(false);
@@ -27,22 +29,24 @@ export function DevShell({
       <View style={isFramed ? styles.phoneFrame : styles.fullWindow}>
         <App key={launchCount} services={services} contentPack={contentPack} />
       </View>
-      <View style={styles.panel}>
-        <Pressable
-          role="button"
-          aria-label="Dev controls"
-          hitSlop={12}
-          onPress={() => setAreControlsOpen(!areControlsOpen)}
-          style={styles.toggle}
-        >
-          <Text style={styles.toggleLabel}>{'D\nE\nV'}</Text>
-        </Pressable>
-        {areControlsOpen && (
-          <View style={styles.controls}>
-            <DevControls services={services} onRelaunch={() => setLaunchCount(launchCount + 1)} />
-          </View>
-        )}
-      </View>
+      {hasDevTab && (
+        <View style={styles.panel}>
+          <Pressable
+            role="button"
+            aria-label="Dev controls"
+            hitSlop={12}
+            onPress={() => setAreControlsOpen(!areControlsOpen)}
+            style={styles.toggle}
+          >
+            <Text style={styles.toggleLabel}>{'D\nE\nV'}</Text>
+          </Pressable>
+          {areControlsOpen && (
+            <View style={styles.controls}>
+              <DevControls services={services} onRelaunch={() => setLaunchCount(launchCount + 1)} />
+            </View>
+          )}
+        </View>
+      )}
       <Toaster position="top-center" />
     </View>
   );

@@ -3,10 +3,12 @@ import { Platform } from 'react-native';
 
 import { appStateLifecycleService } from '../src/adapters/appStateLifecycleService';
 import { createExpoReminderService } from '../src/adapters/createExpoReminderService';
+import { dimensionsTextScaleService } from '../src/adapters/dimensionsTextScaleService';
 import { expoFileService } from '../src/adapters/expoFileService';
 import { createMmkvInstances, createMmkvStorage } from '../src/adapters/mmkvStorage';
 import { nativeFeedbackService } from '../src/adapters/nativeFeedbackService';
 import { nativeShareService } from '../src/adapters/nativeShareService';
+import { createSeededRandom } from '../src/core/random';
 import type { Services } from '../src/services/Services';
 import { browserServices } from './browser/browserServices';
 import { createAdjustableClock, type AdjustableClock } from './fakes/createAdjustableClock';
@@ -14,6 +16,8 @@ import {
   createFakePurchaseService,
   type FakePurchaseService,
 } from './fakes/createFakePurchaseService';
+import { createFakeTextScaleService } from './fakes/createFakeTextScaleService';
+import type { LaunchOptions } from './launchOptions';
 
 export interface DevServices extends Services {
   clock: AdjustableClock;
@@ -21,12 +25,12 @@ export interface DevServices extends Services {
 }
 
 /** Returns the real services, except for the app store, the clock and what a browser lacks. */
-export function createDevServices(): DevServices {
+export function createDevServices({ randomSeed, systemTextScale }: LaunchOptions): DevServices {
   const devStorage = createMmkvStorage('dev');
   const clock = createAdjustableClock(devStorage);
   return {
     clock,
-    random: () => Math.random(),
+    random: randomSeed === undefined ? () => Math.random() : createSeededRandom(randomSeed),
     generateId: () => uuid.v4(),
     storage: createMmkvInstances(),
     purchases: createFakePurchaseService({ clock, storage: devStorage }),
@@ -35,6 +39,10 @@ export function createDevServices(): DevServices {
     share: nativeShareService,
     files: expoFileService,
     reminders: createExpoReminderService(),
+    systemTextScale:
+      systemTextScale === undefined
+        ? dimensionsTextScaleService
+        : createFakeTextScaleService(systemTextScale),
     ...(Platform.OS === 'web' && browserServices),
   };
 }

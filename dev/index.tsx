@@ -1,9 +1,16 @@
 import { registerRootComponent } from 'expo';
 
 import { contentPack } from '../content/contentPack';
+import { applyDeviceState } from './applyDeviceState';
 import { createDevServices } from './createDevServices';
 import { DevShell } from './DevShell';
+import { injectFault } from './injectFault';
+import { readLaunchGlobals } from './launchOptions';
 
-const services = createDevServices();
+const { launchOptions = {}, initialDeviceState } = readLaunchGlobals();
 
-registerRootComponent(() => <DevShell services={services} contentPack={contentPack} />);
+const services = createDevServices(launchOptions);
+if (initialDeviceState) applyDeviceState(services, initialDeviceState);
+const appInputs = injectFault({ services, contentPack }, launchOptions.fault);
+
+registerRootComponent(() => <DevShell {...appInputs} hasDevTab={!launchOptions.isDevTabHidden} />);

@@ -1,0 +1,93 @@
+import { sample } from 'simple-statistics';
+
+import { filterAccessible } from '../../src/core/access';
+import { MASTERED_BOX } from '../../src/core/progress/leitner';
+import { createItemsDraft, createQuickDraft } from '../../src/core/session/sessionDrafts';
+import { createEmptyUserData } from '../../src/core/userData';
+import { addBookmarks } from './addBookmarks';
+import { addActiveExam, addSubmittedExam, getFullExamRequest } from './addExam';
+import { addPlan, addPlanHistory, createDailyDraft } from './addPlanHistory';
+import { addSession } from './addSession';
+import { defineScenario, type Scenario, type ScenarioBuilder } from './ScenarioBuilder';
+
+const BOOKMARK_COUNT = 12;
+const DAYS_BETWEEN_PASSES = 2;
+
+/** Answers every accessible practice item correctly. */
+function addPerfectPass(builder: ScenarioBuilder, isPremium: boolean): void {
+  const items = filterAccessible(builder.contentIndex.practiceItems, isPremium);
+  addSession(builder, (context) => createItemsDraft(context, 'review', items), { accuracy: 1 });
+}
+
+function masterAllItems(builder: ScenarioBuilder, isPremium: boolean): void {
+  for (let passesLeft = MASTERED_BOX; passesLeft > 0; passesLeft -= 1) {
+    builder.startDay(-passesLeft * DAYS_BETWEEN_PASSES);
+    addPerfectPass(builder, isPremium);
+  }
+}
+
+interface PlanOptions {
+  historyDayCount: number;
+  daysUntilExam: number;
+  /** The answers given in today's plan session. Without it, that session has not started. */
+  todayAnswerCount?: number;
+}
+
+function definePlanScenario({
+  historyDayCount,
+  daysUntilExam,
+  todayAnswerCount,
+}: PlanOptions): Scenario {
+  return defineScenario((builder) => {
+    addPlanHistory(builder, historyDayCount);
+    addPlan(builder, daysUntilExam);
+    addBookmarks(
+      builder,
+      sample(builder.contentIndex.practiceItems, BOOKMARK_COUNT, builder.random),
+    );
+    if (todayAnswerCount !== undefined)
+      addSession(builder, createDailyDraft, { answerCount: todayAnswerCount });
+  });
+}
+
+/** User data excludes the entitlement, so the launcher decides whether the user has paid. */
+export const SCENARIOS = {
+  newUser: createEmptyUserData,
+  freeItemsUsed: defineScenario((builder) => {
+    addPlan(builder, 60);
+    builder.startDay(-1);
+    addPerfectPass(builder, false);
+  }),
+  freeItemsMastered: defineScenario((builder) => masterAllItems(builder, false)),
+  day1: defineScenario((builder) => {
+    addPlan(builder, 70);
+    addSession(builder, createQuickDraft);
+  }),
+  day30: definePlanScenario({ historyDayCount: 29, daysUntilExam: 41 }),
+  planInProgress: definePlanScenario({
+    historyDayCount: 5,
+    daysUntilExam: 65,
+    todayAnswerCount: 12,
+  }),
+  planDone: definePlanScenario({
+    historyDayCount: 5,
+    daysUntilExam: 65,
+    todayAnswerCount: Infinity,
+  }),
+  finalWeek: definePlanScenario({ historyDayCount: 65, daysUntilExam: 5 }),
+  examDay: definePlanScenario({ historyDayCount: 20, daysUntilExam: 0 }),
+  examDatePassed: definePlanScenario({ historyDayCount: 20, daysUntilExam: -3 }),
+  everythingMastered: defineScenario((builder) => masterAllItems(builder, true)),
+  caughtUp: defineScenario((builder) => {
+    addPlan(builder, 20);
+    builder.startDay(-DAYS_BETWEEN_PASSES);
+    addPerfectPass(builder, true);
+  }),
+  yearOfHistory: definePlanScenario({ historyDayCount: 365, daysUntilExam: 30 }),
+  activeFullExam: defineScenario((builder) => {
+    addActiveExam(builder, getFullExamRequest(builder), 42);
+  }),
+  submittedFullExam: defineScenario((builder) =>
+    addSubmittedExam(builder, getFullExamRequest(builder)),
+  ),
+} satisfies Record<string, Scenario>;
