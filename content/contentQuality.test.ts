@@ -13,7 +13,7 @@ import {
   findSimilarPrompts,
 } from '../scripts/content/checks/wording';
 import { readContentPack } from '../scripts/content/contentFiles';
-import { listPendingSubjects } from '../scripts/content/review/reviewLog';
+import { listPendingSubjects, readReviewRuns } from '../scripts/content/review/reviewLog';
 import { createContentIndex } from '../src/core/content/contentIndex';
 import { contentPack } from './contentPack';
 
@@ -54,3 +54,14 @@ test.each(['blind-answer', 'fact-check'])(
     expect(listPendingSubjects(pass, contentPack).map(({ id }) => id)).toEqual([]);
   },
 );
+
+test('every question has the cognitive level that its latest reviewer assigned', () => {
+  const results = readReviewRuns('blind-answer').flatMap((run) => run.results);
+  const levelById = new Map(results.map(({ id, level }) => [id, level]));
+
+  const mislabeledQuestions = contentPack.questions.filter(
+    ({ id, cognitiveLevel }) => cognitiveLevel !== levelById.get(id),
+  );
+
+  expect(mislabeledQuestions.map(({ id }) => id)).toEqual([]);
+});

@@ -63,46 +63,38 @@ function listBlindAnswerSubjects(pack: ContentPack): ReviewSubject[] {
   return [...questionSubjects, ...drillSubjects];
 }
 
-function listFactCheckSubjects(pack: ContentPack): ReviewSubject[] {
-  return [
-    ...pack.flashcards.map(({ id, front, back, backDetail }) => ({ id, front, back, backDetail })),
-    ...pack.terms.map(({ id, term, aliases, definition, detail, figure }) => ({
-      id,
-      term,
-      aliases,
-      definition,
-      detail,
-      figure,
-    })),
-    ...pack.metrics.map(
-      ({
-        id,
-        name,
-        aliases,
-        definition,
-        formula,
-        variables,
-        example,
-        exampleEquations,
-        figure,
-      }) => ({
-        id,
-        name,
-        aliases,
-        definition,
-        formula,
-        variables,
-        example,
-        exampleEquations,
-        figure,
-      }),
-    ),
-  ].map(({ id, ...fields }) => ({
-    id,
+function buildFactCheckSubject<Entry extends { id: string }>(
+  entry: Entry,
+  fieldNames: (keyof Entry)[],
+): ReviewSubject {
+  const fields = Object.fromEntries(fieldNames.map((name) => [name, entry[name]]));
+  return {
+    id: entry.id,
     context: '',
     text: JSON.stringify(fields),
     expectedAnswer: FACT_CHECK_ANSWER,
-  }));
+  };
+}
+
+function listFactCheckSubjects({ flashcards, terms, metrics }: ContentPack): ReviewSubject[] {
+  return [
+    ...flashcards.map((card) => buildFactCheckSubject(card, ['front', 'back', 'backDetail'])),
+    ...terms.map((term) =>
+      buildFactCheckSubject(term, ['term', 'aliases', 'definition', 'detail', 'figure']),
+    ),
+    ...metrics.map((metric) =>
+      buildFactCheckSubject(metric, [
+        'name',
+        'aliases',
+        'definition',
+        'formula',
+        'variables',
+        'example',
+        'exampleEquations',
+        'figure',
+      ]),
+    ),
+  ];
 }
 
 export function listReviewSubjects(pass: ReviewPass, pack: ContentPack): ReviewSubject[] {
