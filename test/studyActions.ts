@@ -76,7 +76,7 @@ export function listOptionLabels(): string[] {
 /** Selects `term`, then the definition of `definedTerm`. */
 export async function pairTerm(term: GlossaryTerm, definedTerm = term) {
   await pressRadio(term.term);
-  await pressButton(definedTerm.definition);
+  await pressButton(new RegExp(`${RegExp.escape(definedTerm.definition)}$`));
 }
 
 /** Matches each of `terms` that is open in the round on screen. */

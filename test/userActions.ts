@@ -22,6 +22,10 @@ export async function pressRadio(name: string | RegExp) {
   await pressByRole('radio', name);
 }
 
+export async function pressSwitch(name: string | RegExp) {
+  await pressByRole('switch', name);
+}
+
 export async function pressTab(name: string) {
   await pressByRole('tab', name);
 }

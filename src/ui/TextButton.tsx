@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 
-import type { IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 import type { ColorName } from './theme/palettes';
 import { getFontStyle, useAppTheme } from './theme/theme';
 import { MIN_TARGET_SIZE, RADIUS } from './theme/tokens';
@@ -27,7 +27,7 @@ export function TextButton({
     <Button
       accessibilityLabel={label}
       onPress={onPress}
-      icon={icon}
+      icon={icon && (({ size }) => <Icon name={icon} color={color} size={size} />)}
       disabled={isDisabled}
       textColor={palette[color]}
       maxFontSizeMultiplier={1}

@@ -72,7 +72,7 @@ test('a short exam counts toward domain accuracy', async () => {
   await pressTab('Home');
 
   expect(
-    screen.getByRole('button', { name: 'Audit Process, 30% of exam, accuracy 100%' }),
+    screen.getByRole('button', { name: 'Audit Process, 30% of exam, 100% accuracy' }),
   ).toBeOnTheScreen();
 });
 

@@ -154,7 +154,7 @@ describe('exam review', () => {
 
     for (const optionOrder of optionOrders) {
       expect(listOptionLabels()[optionOrder.indexOf(2)]).toContain(
-        'Third party, correct answer. Correct. Rationale 2.',
+        'Third party (correct answer). Correct. Rationale 2.',
       );
       await pressButton(/^(Next|Done)$/);
     }

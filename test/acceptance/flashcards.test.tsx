@@ -160,7 +160,7 @@ describe('a card under a screen reader', () => {
     await pressButton(/^Card front/);
 
     expect(screen.getByRole('button', { name: /^Card/ })).toHaveAccessibleName(
-      'Card back: A customer.',
+      'Card back: Who audits a supplier? A customer.',
     );
   });
 

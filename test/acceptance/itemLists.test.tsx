@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildDrill, buildFlashcard, buildMetric, buildQuestion } from '../builders/content';
 import { buildMasteredProgress, buildMissedProgress } from '../builders/itemProgress';
 import { buildBookmarks } from '../builders/studySession';
+import { getItemRowLabel } from '../getItemRowLabel';
 import { renderApp } from '../renderApp';
 import { readLastSession } from '../renderedApp';
 import { gradeCard, listButtonLabels, openProgressList } from '../studyActions';
@@ -43,10 +44,10 @@ describe('Bookmarks', () => {
   });
 
   test.each([
-    ['Flashcards', card.front],
-    ['Practice questions', question.stem],
-    ['True or false', drill.statement],
-  ])('lists an item bookmarked in a session of %s, after a relaunch', async (modeTitle, prompt) => {
+    ['Flashcards', card],
+    ['Practice questions', question],
+    ['True or false', drill],
+  ])('lists an item bookmarked in a session of %s, after a relaunch', async (modeTitle, record) => {
     const { relaunchApp } = await renderApp({ content });
     await startModeSession(modeTitle);
     await pressButton('Add bookmark');
@@ -54,7 +55,7 @@ describe('Bookmarks', () => {
     await relaunchApp();
     await openProgressList('Bookmarks');
 
-    expect(listButtonLabels(ITEM_ROW_PATTERN)).toEqual([prompt]);
+    expect(listButtonLabels(ITEM_ROW_PATTERN)).toEqual([getItemRowLabel(record)]);
   });
 
   test('lists an entry bookmarked in Entry Detail', async () => {
@@ -66,17 +67,17 @@ describe('Bookmarks', () => {
     await pressButton('Back');
     await openProgressList('Bookmarks');
 
-    expect(listButtonLabels(ITEM_ROW_PATTERN)).toEqual([metric.name]);
+    expect(listButtonLabels(ITEM_ROW_PATTERN)).toEqual([getItemRowLabel(metric)]);
   });
 
   test('omits an item after its bookmark is removed', async () => {
     await openBookmarks([card, drill]);
-    await pressButton(card.front);
+    await pressButton(getItemRowLabel(card));
 
     await pressButton('Remove bookmark');
     await pressButton('Back');
 
-    expect(listButtonLabels(ITEM_ROW_PATTERN)).toEqual([drill.statement]);
+    expect(listButtonLabels(ITEM_ROW_PATTERN)).toEqual([getItemRowLabel(drill)]);
   });
 
   test('starts a review of its unlocked items', async () => {
@@ -105,7 +106,7 @@ describe('Missed items', () => {
     await pressButton('Home');
     await openProgressList('Missed items');
 
-    expect(listButtonLabels(ITEM_ROW_PATTERN)).toEqual([card.front]);
+    expect(listButtonLabels(ITEM_ROW_PATTERN)).toEqual([getItemRowLabel(card)]);
   });
 
   test('omits an item after a right answer', async () => {
@@ -123,7 +124,7 @@ describe('Missed items', () => {
     await renderApp({ content, userData: { progress: [buildMissedProgress(lockedCard)] } });
     await openProgressList('Missed items');
 
-    await pressButton(`${lockedCard.front}, locked`);
+    await pressButton(`${getItemRowLabel(lockedCard)}, locked`);
 
     expect(screen.getByRole('button', { name: 'Unlock for $39.99' })).toBeOnTheScreen();
   });

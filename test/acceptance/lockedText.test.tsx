@@ -9,6 +9,7 @@ import {
 } from '../builders/content';
 import { buildMissedProgress } from '../builders/itemProgress';
 import { buildBookmarks } from '../builders/studySession';
+import { getItemRowLabel } from '../getItemRowLabel';
 import { endSubscription, renderSubscriberApp } from '../purchases/subscription';
 import { renderApp } from '../renderApp';
 import { listButtonLabels, openBrowseList, openProgressList } from '../studyActions';
@@ -125,15 +126,15 @@ describe('a free user is shown locks, and no locked text or accessibility label,
 });
 
 test.each([
-  ['card', card.front],
-  ['question', question.stem],
-  ['drill', drill.statement],
-  ['term', term.term],
-  ['metric', metric.name],
-])('an open %s hides its locked text when premium ends', async (_itemType, prompt) => {
+  ['card', card],
+  ['question', question],
+  ['drill', drill],
+  ['term', term],
+  ['metric', metric],
+])('an open %s hides its locked text when premium ends', async (_itemType, record) => {
   const app = await renderSubscriberApp(appOptions);
   await openProgressList('Bookmarks');
-  await pressButton(prompt);
+  await pressButton(getItemRowLabel(record));
   expect(listLockedStrings()).not.toEqual([]);
 
   await endSubscription(app);

@@ -54,11 +54,11 @@ describe('a wrong pair', () => {
 
   test('does not end the round', async () => {
     await startMatching();
-    const expectedBoard = readMatchingBoard();
+    const expectedLabels = readMatchingBoard().termLabels;
 
     await pairTerm(firstTerm, secondTerm);
 
-    expect(readMatchingBoard()).toEqual(expectedBoard);
+    expect(readMatchingBoard().termLabels).toEqual(expectedLabels);
   });
 
   test('is marked in words', async () => {

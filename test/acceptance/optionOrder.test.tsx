@@ -3,6 +3,7 @@ import { permutationsHeap } from 'simple-statistics';
 
 import { buildQuestion } from '../builders/content';
 import { buildResumableData, buildStudySession } from '../builders/studySession';
+import { getItemRowLabel } from '../getItemRowLabel';
 import { renderApp } from '../renderApp';
 import { answerQuestions, listOptionLabels, resumeSession } from '../studyActions';
 import { pressButton, startModeSession } from '../userActions';
@@ -35,7 +36,7 @@ describe.each(permutationsHeap([0, 1, 2, 3]).map((optionOrder) => ({ optionOrder
 
       expect(readSavedData().progress[question.id].lastResult).toBe('right');
       expect(listOptionLabels()[correctPosition]).toContain(
-        'Third party, correct answer. Correct. That is a registrar.',
+        'Third party (correct answer). Correct. That is a registrar.',
       );
     });
   },
@@ -50,13 +51,13 @@ describe('a missed question in review', () => {
     await resumeSession();
     await answerQuestions(1, /First party/);
 
-    await pressButton(question.stem);
+    await pressButton(getItemRowLabel(question));
 
     expect(listOptionLabels()).toEqual([
-      'A. Third party, correct answer. Best answer. That is a registrar.',
+      'A. Third party (correct answer). Best answer. That is a registrar.',
       'B. Regulatory',
       'C. Second party',
-      'D. First party, wrong answer. Your answer. That is internal.',
+      'D. First party (wrong answer). Your answer. That is internal.',
     ]);
   });
 

@@ -7,16 +7,20 @@ import { buildMasteredProgress } from '../builders/itemProgress';
 import { buildBookmarks, buildResumableData, buildStudySession } from '../builders/studySession';
 import { START_TIME_MS } from '../builders/userData';
 import { renderSubscriberApp, SUBSCRIPTION_EXPIRY_MS } from '../purchases/subscription';
+import { getItemRowLabel } from '../getItemRowLabel';
 import { renderApp } from '../renderApp';
 import { suspendApp } from '../renderedApp';
 import { listButtonLabels, openBrowseList } from '../studyActions';
 import { pressButton, pressTab } from '../userActions';
 
 const card = buildFlashcard({ front: 'Paid card', isPreview: false });
+const question = buildQuestion({ stem: 'Paid question', isPreview: false });
+const drill = buildDrill({ statement: 'Paid drill', isPreview: false });
+const LOCKED_CARD_LABEL = `${getItemRowLabel(card)}, locked`;
 const content = {
   flashcards: [card],
-  questions: [buildQuestion({ stem: 'Paid question', isPreview: false })],
-  drills: [buildDrill({ statement: 'Paid drill', isPreview: false })],
+  questions: [question],
+  drills: [drill],
   terms: [buildTerm({ term: 'Paid term', definition: 'its definition', isPreview: false })],
 };
 
@@ -24,13 +28,16 @@ test('a tap by a free user on a non-preview card opens the Paywall', async () =>
   await renderApp({ content });
   await openBrowseList('Flashcards');
 
-  await pressButton('Paid card, locked');
+  await pressButton(LOCKED_CARD_LABEL);
 
   expect(screen.getByRole('button', { name: 'Unlock for $39.99' })).toBeOnTheScreen();
 });
 
 describe('a lifetime purchase', () => {
-  const UNLOCKED_LABELS = ['Paid card', 'Paid question', 'Paid drill', 'Paid term, its definition'];
+  const UNLOCKED_LABELS = [
+    ...[card, question, drill].map(getItemRowLabel),
+    'Paid term, its definition',
+  ];
 
   async function buyLifetime() {
     const app = await renderApp({ content });
@@ -82,13 +89,13 @@ describe('an expired monthly subscription', () => {
   test('keeps content unlocked offline until 7 days have passed', async () => {
     await relaunchAfterExpiry(GRACE_PERIOD_MS - MINUTE_MS);
 
-    expect(listButtonLabels(/^Paid/)).toEqual(['Paid card']);
+    expect(listButtonLabels(/^Paid/)).toEqual([getItemRowLabel(card)]);
   });
 
   test.each([7, 8])('locks content offline after %i days', async (dayCount) => {
     await relaunchAfterExpiry(dayCount * millisecondsInDay);
 
-    expect(screen.getByRole('button', { name: 'Paid card, locked' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: LOCKED_CARD_LABEL })).toBeOnTheScreen();
   });
 
   test('locks content when the grace period ends in the background', async () => {
@@ -96,13 +103,13 @@ describe('an expired monthly subscription', () => {
 
     await suspendApp(app, MINUTE_MS);
 
-    expect(screen.getByRole('button', { name: 'Paid card, locked' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: LOCKED_CARD_LABEL })).toBeOnTheScreen();
   });
 
   test('has no grace period once the store confirms the end online', async () => {
     await relaunchAfterExpiry(MINUTE_MS, { isOnline: true });
 
-    expect(screen.getByRole('button', { name: 'Paid card, locked' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: LOCKED_CARD_LABEL })).toBeOnTheScreen();
   });
 
   test('stays locked when the clock is moved back', async () => {
@@ -111,7 +118,7 @@ describe('an expired monthly subscription', () => {
     app.services.clock.setNowMs(START_TIME_MS);
     await suspendApp(app, 0);
 
-    expect(screen.getByRole('button', { name: 'Paid card, locked' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: LOCKED_CARD_LABEL })).toBeOnTheScreen();
   });
 });
 

@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { buildFlashcard, buildMany, buildTerm } from '../builders/content';
 import { buildResumableData, buildStudySession } from '../builders/studySession';
+import { getItemRowLabel } from '../getItemRowLabel';
 import {
   endSubscription,
   renderSubscriberApp,
@@ -48,7 +49,9 @@ describe('when premium ends after the first card of a session', () => {
 
     await gradeCards(2, 'Knew it');
 
-    expect(listButtonLabels(/^(Front of|Review)/)).toEqual([`${firstPaidCard.front}, locked`]);
+    expect(listButtonLabels(/^(Front of|Review)/)).toEqual([
+      `${getItemRowLabel(firstPaidCard)}, locked`,
+    ]);
   });
 
   test('Repeat keeps only the free card', async () => {

@@ -58,7 +58,7 @@ describe('topics', () => {
 
     await pressButton(/^Audit Process,/);
 
-    expect(screen.getByRole('button', { name: /3 of 4 seen, accuracy 33%$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /3 of 4 seen, 33% accuracy$/ })).toBeOnTheScreen();
   });
 
   test('a topic without a free item opens the Paywall', async () => {

@@ -21,13 +21,15 @@ describe('a wrong answer to a question', () => {
   test('marks the chosen option as wrong', async () => {
     await answerWrongly();
 
-    expect(screen.getByRole('button', { name: /First party, wrong answer/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /First party \(wrong answer\)/ })).toBeOnTheScreen();
   });
 
   test('highlights the correct option', async () => {
     await answerWrongly();
 
-    expect(screen.getByRole('button', { name: /Second party, correct answer/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /Second party \(correct answer\)/ }),
+    ).toBeOnTheScreen();
   });
 
   test('shows the explanation', async () => {

@@ -6,7 +6,7 @@ import { renderApp } from '../renderApp';
 import { listButtonLabels } from '../studyActions';
 import { pressButton, pressTab, typeSearchQuery } from '../userActions';
 
-/** A row is named "name, definition" or "name, locked". No other button has a comma. */
+/** The name of a row has a comma after the name of its entry. No other button has a comma. */
 const ENTRY_ROW_PATTERN = /, /;
 
 async function searchReference(query: string) {

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { SCHEDULED_DAY_COUNT } from '../../src/core/plan/reminderSchedule';
 import { MINUTE_MS } from '../../src/core/time';
 import { buildBackupText, buildCompleteUserData } from '../builders/backup';
 import { renderApp } from '../renderApp';
 import { suspendApp } from '../renderedApp';
-import { pressButton, pressTab } from '../userActions';
+import { pressButton, pressSwitch, pressTab } from '../userActions';
 
 async function openSettings(reminderState = {}) {
   const app = await renderApp();
@@ -14,9 +14,8 @@ async function openSettings(reminderState = {}) {
   return { app, reminders: app.services.reminders };
 }
 
-/** Queries by label, because Testing Library's role queries skip the native Android switch. */
-async function setReminder(isOn: boolean) {
-  await fireEvent(screen.getByLabelText('Daily reminder'), 'valueChange', isOn);
+async function toggleReminder() {
+  await pressSwitch(/^Daily reminder/);
 }
 
 test('the reminder is off by default', async () => {
@@ -34,16 +33,16 @@ test('no permission is requested while the reminder is off', async () => {
 test('turning it on and granting permission schedules reminders', async () => {
   const { reminders } = await openSettings();
 
-  await setReminder(true);
+  await toggleReminder();
 
   expect(reminders.state.scheduledTimes).toHaveLength(SCHEDULED_DAY_COUNT);
 });
 
 test('turning it off cancels the reminders', async () => {
   const { reminders } = await openSettings();
-  await setReminder(true);
+  await toggleReminder();
 
-  await setReminder(false);
+  await toggleReminder();
 
   expect(reminders.state.scheduledTimes).toEqual([]);
 });
@@ -52,7 +51,7 @@ test.each(['blocked', 'requestable'])(
   'a refusal that leaves the permission %s links to the system settings',
   async (promptResult) => {
     const { reminders } = await openSettings({ promptResult });
-    await setReminder(true);
+    await toggleReminder();
 
     await pressButton('Open settings');
 
@@ -62,7 +61,7 @@ test.each(['blocked', 'requestable'])(
 
 test('permission granted in the system settings takes effect on foreground', async () => {
   const { app, reminders } = await openSettings({ promptResult: 'blocked' });
-  await setReminder(true);
+  await toggleReminder();
 
   reminders.state.permission = 'granted';
   await suspendApp(app, MINUTE_MS);
@@ -72,7 +71,7 @@ test('permission granted in the system settings takes effect on foreground', asy
 
 test('permission revoked in the system settings is shown on foreground', async () => {
   const { app, reminders } = await openSettings();
-  await setReminder(true);
+  await toggleReminder();
 
   reminders.state.permission = 'blocked';
   await suspendApp(app, MINUTE_MS);
@@ -83,7 +82,7 @@ test('permission revoked in the system settings is shown on foreground', async (
 test('a scheduling failure can be retried', async () => {
   const { reminders } = await openSettings();
   reminders.replaceReminders.mockResolvedValueOnce('failed');
-  await setReminder(true);
+  await toggleReminder();
 
   await pressButton('Try again');
 

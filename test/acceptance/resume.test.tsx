@@ -91,7 +91,7 @@ describe('a pack that rewords one item, reorders others and removes one of the a
 
     await openProgressList('Missed items');
 
-    expect(listButtonLabels(/^Front/)).toEqual(['Front, reworded.']);
+    expect(listButtonLabels(/^Front/)).toEqual([expect.stringMatching(/^Front, reworded\./)]);
   });
 
   test('skips the removed item on Resume', async () => {

@@ -56,7 +56,9 @@ describe('undoing, on Summary, a wrong grade of card 10 of 10 from box 3', () =>
     await gradeWronglyAndUndo();
 
     expect(
-      screen.getByRole('button', { name: `Card back: ${flashcards[9].back}` }),
+      screen.getByRole('button', {
+        name: `Card back: ${flashcards[9].front} ${flashcards[9].back}`,
+      }),
     ).toBeOnTheScreen();
   });
 });

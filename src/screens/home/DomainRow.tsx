@@ -31,7 +31,7 @@ export function DomainRow({
   );
   return (
     <RowFrame
-      label={`${domain.name}, ${weightText}, ${answerCount === 0 ? 'no answers yet' : `accuracy ${accuracyText}`}`}
+      label={`${domain.name}, ${weightText}, ${answerCount === 0 ? 'no answers yet' : `${accuracyText} accuracy`}`}
       leading={<IconTile icon={DOMAIN_ICONS[domain.id]} tone={domain.id} />}
       trailing={hasLargeText ? undefined : accuracy}
       onPress={() => navigation.navigate('DomainDetail', { domainId: domain.id })}

@@ -7,13 +7,14 @@ import { STORE_QUERY_TIMEOUT_MS } from '../../services/PurchaseService';
 
 const UNAVAILABLE_MESSAGE = 'Store unavailable — try again online';
 const LIFETIME_BUTTON_NAME = 'Unlock for $39.99';
+const LOCKED_ROW_NAME = 'Scope, Process · Premium, locked';
 const term = buildTerm({ term: 'Scope', isPreview: false });
 
 /** Opens the Paywall from the locked term. `storeState` applies after the prices have loaded. */
 async function openPaywall(storeState = {}) {
   const app = await renderApp({ content: { terms: [term] } });
   await pressTab('Reference');
-  await pressButton('Scope, locked');
+  await pressButton(LOCKED_ROW_NAME);
   app.services.purchases.updateState(storeState);
   return app;
 }
@@ -51,7 +52,7 @@ test('a cancelled purchase closes the Paywall silently', async () => {
 
   await pressButton(LIFETIME_BUTTON_NAME);
 
-  expect(screen.getByRole('button', { name: 'Scope, locked' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: LOCKED_ROW_NAME })).toBeOnTheScreen();
   expect(services.feedback.showToast).not.toHaveBeenCalled();
 });
 
@@ -86,7 +87,7 @@ describe.each([
 
     await pressButton('Close');
 
-    expect(screen.getByRole('button', { name: 'Scope, locked' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: LOCKED_ROW_NAME })).toBeOnTheScreen();
   });
 });
 

@@ -46,7 +46,7 @@ export function TopicRow({ stats, caption, leading, children }: TopicRowProps): 
   );
   return (
     <RowFrame
-      label={`Practice ${topic.title}, ${caption}, ${answerCount === 0 ? 'no answers yet' : `accuracy ${accuracyText}`}`}
+      label={`Practice ${topic.title}, ${caption}, ${answerCount === 0 ? 'no answers yet' : `${accuracyText} accuracy`}`}
       leading={leading}
       trailing={hasLargeText ? undefined : accuracy}
       isLocked={isLocked}

@@ -24,9 +24,10 @@ export function EntryRow({
   const openContent = useOpenContent();
   const isLocked = useIsLocked(entry);
   const name = getItemPrompt(entry);
+  const lockedText = `${domainById[entry.domainId].shortName} · Premium`;
   return (
     <RowFrame
-      label={isLocked ? name : `${name}, ${entry.definition}`}
+      label={`${name}, ${isLocked ? lockedText : entry.definition}`}
       isLocked={isLocked}
       onPress={() => openContent({ type: 'item', sessionItem: { itemId: entry.id } }, isLocked)}
     >
@@ -39,7 +40,7 @@ export function EntryRow({
         numberOfLines={query === '' ? MAX_DEFINITION_LINES : undefined}
       >
         {isLocked ? (
-          `${domainById[entry.domainId].shortName} · Premium`
+          lockedText
         ) : (
           <HighlightedText parts={splitHighlights(entry.definition, result, query)} />
         )}

@@ -28,7 +28,7 @@ async function openReference(referenceContent = content) {
   await pressTab('Reference');
 }
 
-/** A row is named "name, definition" or "name, locked". */
+/** A row is named "name, definition" or "name, domain · Premium, locked". */
 function listEntryNames() {
   return listButtonLabels(/, /).map((label) => label.split(', ')[0]);
 }
@@ -153,7 +153,7 @@ describe('a search', () => {
     await openReference();
     await typeSearchQuery('sample');
 
-    await pressButton('Sample, locked');
+    await pressButton('Sample, Process · Premium, locked');
 
     expect(screen.getByRole('button', { name: 'Unlock for $39.99' })).toBeOnTheScreen();
   });

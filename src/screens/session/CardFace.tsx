@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Column, Row } from '../../ui/Stack';
+import { Row } from '../../ui/Stack';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 import { UndoButton } from './UndoButton';
+
+const FACE_PADDING = 20;
 
 interface CardFaceProps {
   label: string;
@@ -17,6 +19,7 @@ interface CardFaceProps {
 export function CardFace({ label, badge, accessory, children, onFlip }: CardFaceProps): ReactNode {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
+      <View style={styles.badge}>{badge}</View>
       <Pressable
         role="button"
         aria-label={label}
@@ -24,10 +27,7 @@ export function CardFace({ label, badge, accessory, children, onFlip }: CardFace
         onPress={onFlip}
         style={styles.face}
       >
-        {badge}
-        <Column gap="md" style={styles.text}>
-          {children}
-        </Column>
+        {children}
       </Pressable>
       <Row justify="space-between" style={styles.controls}>
         <View>
@@ -41,7 +41,13 @@ export function CardFace({ label, badge, accessory, children, onFlip }: CardFace
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
-  face: { flexGrow: 1, gap: SPACING.lg, padding: 20, paddingBottom: SPACING.sm },
-  text: { flexGrow: 1, justifyContent: 'center' },
+  badge: { padding: FACE_PADDING, paddingBottom: 0 },
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: FACE_PADDING,
+    paddingBottom: SPACING.sm,
+  },
   controls: { minHeight: MIN_TARGET_SIZE, marginHorizontal: SPACING.sm, marginBottom: SPACING.sm },
 });

@@ -20,11 +20,14 @@ import { useGuardedHandler } from '../shared/useGuardedHandler';
 import { CardFace } from './CardFace';
 import type { StepProps } from './stepProps';
 
+const ENTRY_QUESTION = 'What does this mean?';
+
 export function CardStep({ session, sessionItem, item }: StepProps<SelfGradedItem>): ReactNode {
   const dispatch = useAppDispatch();
   const isRevealed = useAppSelector(selectIsCardRevealed);
   const [isFlipped, setIsFlipped] = useState(isRevealed);
   const faces = getCardFaces(item);
+  const isEntry = item.type !== 'flashcard';
 
   const flipCard = useGuardedHandler(() => {
     setIsFlipped(!isFlipped);
@@ -38,18 +41,18 @@ export function CardStep({ session, sessionItem, item }: StepProps<SelfGradedIte
   const flipButton = <TextButton label="Tap to flip" color="secondaryText" onPress={flipCard} />;
   const front = (
     <CardFace
-      label={`Card front: ${faces.front}`}
+      label={`Card front: ${isEntry ? `${ENTRY_QUESTION} ` : ''}${faces.front}`}
       badge={<DomainBadge item={item} />}
       accessory={flipButton}
       onFlip={flipCard}
     >
-      {item.type !== 'flashcard' && <AppText color="secondaryText">What does this mean?</AppText>}
+      {isEntry && <AppText color="secondaryText">{ENTRY_QUESTION}</AppText>}
       <CardHeadline text={faces.front} />
     </CardFace>
   );
   const back = isRevealed && (
     <CardFace
-      label={`Card back: ${describeCardBack(faces)}`}
+      label={`Card back: ${faces.front} ${describeCardBack(faces)}`}
       badge={<TopicBadge item={item} />}
       accessory={<ReportProblemButton isCompact item={item} />}
       onFlip={flipCard}

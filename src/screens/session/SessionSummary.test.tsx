@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildFlashcard } from '../../../test/builders/content';
 import { buildResumableData, buildStudySession } from '../../../test/builders/studySession';
 import { buildItemProgress } from '../../../test/builders/userData';
+import { getItemRowLabel } from '../../../test/getItemRowLabel';
 import { renderApp } from '../../../test/renderApp';
 import { readLastSession } from '../../../test/renderedApp';
 import { gradeCard, gradeCards, listButtonLabels, resumeSession } from '../../../test/studyActions';
@@ -53,13 +54,13 @@ describe('the Summary of a session with a miss', () => {
   test('lists only the miss', async () => {
     await completeSession('Review again');
 
-    expect(listButtonLabels(/^Front of/)).toEqual([lastCard.front]);
+    expect(listButtonLabels(/^Front of/)).toEqual([getItemRowLabel(lastCard)]);
   });
 
   test('opens the miss with its answer', async () => {
     await completeSession('Review again');
 
-    await pressButton(lastCard.front);
+    await pressButton(getItemRowLabel(lastCard));
 
     expect(screen.getByText(lastCard.back)).toBeOnTheScreen();
   });

@@ -1,10 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 
 import { buildDrill } from '../../../test/builders/content';
 import { createTestServices } from '../../../test/createTestServices';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, pressRadio, pressTab, startModeSession } from '../../../test/userActions';
+import {
+  pressButton,
+  pressRadio,
+  pressSwitch,
+  pressTab,
+  startModeSession,
+} from '../../../test/userActions';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../../ui/theme/palettes';
 import { TEXT_VARIANTS } from '../../ui/theme/tokens';
 
@@ -74,7 +80,7 @@ describe('an answer with haptics turned off', () => {
   async function answerWithoutHaptics() {
     const { services } = await openSettings();
     // Testing Library's role query does not recognize the Android switch.
-    await fireEvent(screen.getByLabelText('Haptics'), 'valueChange', false);
+    await pressSwitch('Haptics');
     await startModeSession('True or false');
     await pressButton('True');
     return services.feedback;

@@ -34,9 +34,10 @@ export function ItemRow({
   const openContent = useOpenContent();
   const isLocked = useIsLocked(item);
   const prompt = getItemPrompt(item);
+  const topicText = formatItemTopic(contentIndex, item);
   return (
     <RowFrame
-      label={prompt}
+      label={`${prompt}, ${topicText}`}
       leading={leading}
       isLocked={isLocked}
       onPress={() =>
@@ -50,7 +51,7 @@ export function ItemRow({
         {promptParts ? <HighlightedText parts={promptParts} /> : prompt}
       </AppText>
       <AppText variant="caption" color={item.domainId}>
-        {formatItemTopic(contentIndex, item)}
+        {topicText}
       </AppText>
     </RowFrame>
   );

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import { buildDrill, buildFlashcard, buildQuestion } from '../../../test/builders/content';
+import { getItemRowLabel } from '../../../test/getItemRowLabel';
 import { renderApp } from '../../../test/renderApp';
 import { listButtonLabels, openBrowseList, openSetupSheet } from '../../../test/studyActions';
 import { pressButton, pressRadio, typeSearchQuery } from '../../../test/userActions';
@@ -28,9 +29,9 @@ test('lists the items in the order of the topic outline', async () => {
   await browseAsPremium();
 
   expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual([
-    'Define ethics',
-    'Define scope',
-    'Define competence',
+    getItemRowLabel(ethicsCard),
+    getItemRowLabel(scopeCard),
+    getItemRowLabel(competenceCard),
   ]);
 });
 
@@ -40,9 +41,9 @@ test('lists the locked items last for a free user', async () => {
   await openBrowseList('Flashcards');
 
   expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual([
-    'Define scope',
-    'Define competence',
-    'Define ethics, locked',
+    getItemRowLabel(scopeCard),
+    getItemRowLabel(competenceCard),
+    `${getItemRowLabel(ethicsCard)}, locked`,
   ]);
 });
 
@@ -52,7 +53,7 @@ describe('search', () => {
 
     await typeSearchQuery('scope');
 
-    expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual(['Define scope']);
+    expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual([getItemRowLabel(scopeCard)]);
   });
 
   test('without a result shows "No matches"', async () => {
@@ -88,7 +89,7 @@ describe('the topic filter', () => {
 
     await pressButton('Browse cards');
 
-    expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual(['Define ethics']);
+    expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual([getItemRowLabel(ethicsCard)]);
   });
 
   test('keeps only the items of the selected topic', async () => {
@@ -96,7 +97,7 @@ describe('the topic filter', () => {
 
     await selectAuditorSelectionTopic();
 
-    expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual(['Define competence']);
+    expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual([getItemRowLabel(competenceCard)]);
   });
 
   test('is named beside the item count', async () => {
@@ -118,14 +119,14 @@ describe('the topic filter', () => {
 });
 
 describe.each([
-  ['Flashcards', scopeCard.front, scopeCard.back],
-  ['Practice questions', question.stem, question.explanation],
-  ['True or false', drill.statement, drill.explanation],
-])('an item opened from the list of %s', (modeTitle, prompt, answerText) => {
+  ['Flashcards', scopeCard, scopeCard.back],
+  ['Practice questions', question, question.explanation],
+  ['True or false', drill, drill.explanation],
+])('an item opened from the list of %s', (modeTitle, record, answerText) => {
   test('shows its answer', async () => {
     await browseAsPremium(modeTitle);
 
-    await pressButton(prompt);
+    await pressButton(getItemRowLabel(record));
 
     expect(screen.getByText(answerText)).toBeOnTheScreen();
   });
@@ -134,7 +135,7 @@ describe.each([
     const { readSavedData } = await browseAsPremium(modeTitle);
     const expectedData = readSavedData();
 
-    await pressButton(prompt);
+    await pressButton(getItemRowLabel(record));
 
     expect(readSavedData()).toEqual(expectedData);
   });

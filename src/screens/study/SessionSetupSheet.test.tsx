@@ -178,7 +178,7 @@ describe('Review', () => {
   test.each([
     ['a question with its options', question, /Key/],
     ['a drill with True and False', drill, 'True'],
-    ['a term as a flashcard', term, `Card front: ${term.term}`],
+    ['a term as a flashcard', term, `Card front: What does this mean? ${term.term}`],
   ])('shows %s', async (_description, record, name) => {
     await renderApp({ content, userData: { progress: [buildMissedProgress(record)] } });
 

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
 import { MAX_QUERY_LENGTH } from '../../core/search/searchIndex';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { getFontStyle, useAppTheme } from '../theme/theme';
 import { FONT_FAMILIES, MIN_TARGET_SIZE } from '../theme/tokens';
 import { getOutlinedStyle } from './choice';
@@ -27,8 +29,18 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
       autoCapitalize="none"
       allowFontScaling={false}
       keyboardAppearance={dark ? 'dark' : 'light'}
-      clearIcon="close-circle"
-      clearAccessibilityLabel="Clear search"
+      icon={() => <Icon name="magnify" color="secondaryText" size={24} />}
+      // Paper's own clear button is under 48 dp, and screen readers find it while it is invisible.
+      right={() =>
+        query !== '' && (
+          <IconButton
+            icon="close-circle"
+            label="Clear search"
+            color="secondaryText"
+            onPress={() => onChange('')}
+          />
+        )
+      }
       placeholderTextColor={palette.secondaryText}
       style={getOutlinedStyle(palette, undefined)}
       inputStyle={[

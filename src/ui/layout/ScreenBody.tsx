@@ -26,6 +26,7 @@ export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
       onLayout={(event) => {
         viewportHeightRef.current = event.nativeEvent.layout.height;
       }}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       style={styles.viewport}
       contentContainerStyle={styles.content}

@@ -6,7 +6,7 @@ import { IconTile } from '../IconTile';
 import type { Tone } from '../theme/palettes';
 import { RowFrame, type RowFrameProps } from './RowFrame';
 
-interface ListRowProps extends Pick<RowFrameProps, 'trailing' | 'isLocked' | 'onPress'> {
+interface ListRowProps extends Omit<RowFrameProps, 'children' | 'label' | 'leading'> {
   title: string;
   subtitle?: string;
   icon?: IconName;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { Icon } from '../Icon';
 import { SPACING } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 
-export interface RowFrameProps {
+export interface RowFrameProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   children: ReactNode;
-  /** The accessible name of a pressable row. */
+  /** The accessible name of a pressable row. It contains the visible text, for voice control. */
   label: string;
   leading?: ReactNode;
   /** Replaces the chevron or the lock. */
@@ -23,6 +23,7 @@ export function RowFrame({
   trailing,
   isLocked = false,
   onPress,
+  ...accessibilityProps
 }: RowFrameProps): ReactNode {
   const content = (
     <>
@@ -41,6 +42,7 @@ export function RowFrame({
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
+      {...accessibilityProps}
       aria-label={isLocked ? `${label}, locked` : label}
       onPress={onPress}
       style={styles.row}

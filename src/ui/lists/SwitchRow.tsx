@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import type { IconName } from '../Icon';
 import { useAppTheme } from '../theme/theme';
@@ -13,21 +13,25 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
+/** The whole row is the control, because the platform's switch is lower than 48 dp. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const { palette } = useAppTheme();
   const trackColor = { true: palette.primary, false: palette.secondaryText };
   return (
     <ListRow
       {...rowProps}
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
       trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={isOn}
-          onValueChange={onChange}
-          trackColor={trackColor}
-          thumbColor={palette.onFeatured}
-        />
+        <View aria-hidden style={styles.indicator}>
+          <Switch value={isOn} trackColor={trackColor} thumbColor={palette.onFeatured} />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

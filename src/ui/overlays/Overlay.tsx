@@ -41,6 +41,7 @@ export function Overlay({ children }: { children: ReactNode }): ReactNode {
 export function OverlayScrollView({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
+      tabIndex={0}
       alwaysBounceVertical={false}
       style={styles.viewport}
       contentContainerStyle={styles.content}

@@ -64,6 +64,7 @@ export function DefinitionTile({
 }: DefinitionTileProps): ReactNode {
   const { palette, hasLargeText } = useAppTheme();
   const tone = TONE_BY_STATUS[status];
+  const labelPrefixes = { open: '', matched: `Matched with ${term}: `, missed: 'Not a match: ' };
   const isMatched = status === 'matched';
   return (
     <MotiView
@@ -71,7 +72,7 @@ export function DefinitionTile({
       transition={{ type: 'timing', duration: SHAKE_STEP_MS }}
     >
       <Touchable
-        aria-label={isMatched ? `${definition} Matched with ${term}` : definition}
+        aria-label={labelPrefixes[status] + definition}
         onPress={isMatched ? undefined : onPress}
         style={[styles.definition, getOutlinedStyle(palette, tone)]}
       >

@@ -19,8 +19,8 @@ const OPTION_APPEARANCES = {
     textColor: 'secondaryText',
     labelSuffix: ', struck out',
   },
-  correct: { tone: 'success', icon: 'check', textColor: 'text', labelSuffix: ', correct answer' },
-  wrong: { tone: 'error', icon: 'close', textColor: 'text', labelSuffix: ', wrong answer' },
+  correct: { tone: 'success', icon: 'check', textColor: 'text', labelSuffix: ' (correct answer)' },
+  wrong: { tone: 'error', icon: 'close', textColor: 'text', labelSuffix: ' (wrong answer)' },
   unselected: { tone: undefined, icon: undefined, textColor: 'secondaryText', labelSuffix: '' },
 } as const;
 
