@@ -19,3 +19,22 @@ export function drawInteger(random: RandomSource, minimum: number, maximum: numb
 export function drawSeed(random: RandomSource): number {
   return drawInteger(random, 0, MAX_SEED);
 }
+
+/** Draws, in random order, up to `count` of the `values` that satisfy `predicate`. It tests no more than it must. */
+export function drawSample<Value>(
+  random: RandomSource,
+  values: readonly Value[],
+  count: number,
+  predicate: (value: Value) => boolean = () => true,
+): Value[] {
+  const remainingValues = values.slice();
+  const sample: Value[] = [];
+  while (sample.length < count && remainingValues.length > 0) {
+    const index = drawInteger(random, 0, remainingValues.length - 1);
+    const value = remainingValues[index] as Value;
+    // Moving the last value into the gap removes the drawn one in constant time.
+    remainingValues.copyWithin(index, -1).pop();
+    if (predicate(value)) sample.push(value);
+  }
+  return sample;
+}

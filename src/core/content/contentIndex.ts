@@ -1,11 +1,12 @@
 import { createRecord, groupBy, sortBy } from '../collections';
-import type {
-  ContentItem,
-  DrillItem,
-  FlashcardItem,
-  MetricItem,
-  QuestionItem,
-  TermItem,
+import {
+  isPracticeItem,
+  type ContentItem,
+  type DrillItem,
+  type FlashcardItem,
+  type MetricItem,
+  type QuestionItem,
+  type TermItem,
 } from './contentItem';
 import {
   DOMAIN_IDS,
@@ -27,7 +28,7 @@ export interface ContentIndex {
   metrics: MetricItem[];
   /** Every question: standalone, in a case study or in an exam form. */
   questions: QuestionItem[];
-  /** The items that mastery counts: flashcards, standalone practice questions, drills and matchable terms. */
+  /** The items that satisfy `isPracticeItem`. */
   practiceItems: ContentItem[];
   practiceItemsByMode: {
     card: FlashcardItem[];
@@ -35,7 +36,9 @@ export interface ContentIndex {
     tf: DrillItem[];
     match: TermItem[];
   };
-  practiceCaseQuestions: QuestionItem[];
+  practiceItemsByDomain: Record<DomainId, ContentItem[]>;
+  /** Omits a topic without practice items. */
+  practiceItemsByTopic: Map<string, ContentItem[]>;
   caseStudyById: Map<string, CaseStudy>;
   questionsByCaseStudyId: Map<string | undefined, QuestionItem[]>;
 }
@@ -56,13 +59,13 @@ export function createContentIndex(pack: ContentPack): ContentIndex {
   const terms = pack.terms.map((record): TermItem => ({ ...record, type: 'term' }));
   const metrics = pack.metrics.map((record): MetricItem => ({ ...record, type: 'metric' }));
 
-  const practiceQuestions = questions.filter(({ examFormId }) => examFormId === undefined);
   const practiceItemsByMode = {
     card: flashcards,
-    mcq: practiceQuestions.filter(({ caseStudyId }) => caseStudyId === undefined),
+    mcq: questions.filter(isPracticeItem),
     tf: drills,
-    match: terms.filter(({ matchable }) => matchable),
+    match: terms.filter(isPracticeItem),
   };
+  const practiceItems = Object.values(practiceItemsByMode).flat();
   return {
     pack,
     domains: sortBy(pack.domains, ({ order }) => order),
@@ -74,9 +77,12 @@ export function createContentIndex(pack: ContentPack): ContentIndex {
     terms,
     metrics,
     questions,
-    practiceItems: Object.values(practiceItemsByMode).flat(),
+    practiceItems,
     practiceItemsByMode,
-    practiceCaseQuestions: practiceQuestions.filter(({ caseStudyId }) => caseStudyId !== undefined),
+    practiceItemsByDomain: createRecord(DOMAIN_IDS, (domainId) =>
+      filterByDomain(practiceItems, domainId),
+    ),
+    practiceItemsByTopic: groupBy(practiceItems, ({ topic }) => topic),
     caseStudyById: new Map(pack.caseStudies.map((caseStudy) => [caseStudy.id, caseStudy])),
     questionsByCaseStudyId: groupBy(questions, ({ caseStudyId }) => caseStudyId),
   };

@@ -35,6 +35,19 @@ export function isReferenceEntry(item: ContentItem): item is ReferenceEntry {
   return item.type === 'term' || item.type === 'metric';
 }
 
+/** Mastery counts flashcards, standalone practice questions, drills and matchable terms. */
+export function isPracticeItem(item: ContentItem): boolean {
+  if (item.type === 'question')
+    return item.examFormId === undefined && item.caseStudyId === undefined;
+  return item.type === 'term' ? item.matchable : item.type !== 'metric';
+}
+
+export function isPracticeCaseQuestion(item: ContentItem): boolean {
+  return (
+    item.type === 'question' && item.examFormId === undefined && item.caseStudyId !== undefined
+  );
+}
+
 /** Returns the text that names `item` without revealing its answer. A locked item may show it. */
 export function getItemPrompt(item: ContentItem): string {
   switch (item.type) {

@@ -1,9 +1,9 @@
 import { sum } from 'simple-statistics';
 
-import { canAccess } from '../access';
+import { filterAccessible } from '../access';
 import { createRange } from '../collections';
-import { getItemMode } from '../content/contentItem';
-import { getItemProgress } from '../progress/progressTable';
+import { getItemMode, ITEM_MODES } from '../content/contentItem';
+import { listSeenPracticeItems } from '../progress/seenItems';
 import { MAX_BOX } from '../progress/types';
 import type { Pace } from '../session/pace';
 import { DAILY_MINUTES_STEP } from '../settings';
@@ -36,27 +36,23 @@ export function computeWorkload(
   { contentIndex, progress, isPremium }: StudyContext,
   pace: Pace,
 ): Workload {
-  const items = contentIndex.practiceItems;
+  const { practiceItems, practiceItemsByMode } = contentIndex;
+  const seenItems = listSeenPracticeItems(contentIndex, progress);
   const missedMsByBox = createRange(MAX_BOX + 1).map(() => 0);
-  let unseenCount = 0;
-  let unseenMs = 0;
+  let unseenMs = sum(ITEM_MODES.map((mode) => practiceItemsByMode[mode].length * pace[mode]));
   let firstMissCount = 0;
-  for (const item of items) {
-    const itemProgress = getItemProgress(progress, item.id);
+  for (const { item, itemProgress } of seenItems) {
     const itemMs = pace[getItemMode(item)];
-    if (!itemProgress) {
-      unseenCount += 1;
-      unseenMs += itemMs;
-    } else if (wasEverMissed(itemProgress)) {
-      missedMsByBox[itemProgress.box] = (missedMsByBox[itemProgress.box] ?? 0) + itemMs;
-      if (itemProgress.firstResult === 'wrong') firstMissCount += 1;
-    }
+    unseenMs -= itemMs;
+    if (!wasEverMissed(itemProgress)) continue;
+    missedMsByBox[itemProgress.box] = (missedMsByBox[itemProgress.box] ?? 0) + itemMs;
+    if (itemProgress.firstResult === 'wrong') firstMissCount += 1;
   }
-  const seenCount = items.length - unseenCount;
+  const seenCount = seenItems.length;
   return {
-    itemCount: items.length,
-    lockedCount: items.filter((item) => !canAccess(item, isPremium)).length,
-    unseenCount,
+    itemCount: practiceItems.length,
+    lockedCount: practiceItems.length - filterAccessible(practiceItems, isPremium).length,
+    unseenCount: practiceItems.length - seenCount,
     unseenMs,
     missedMsByBox,
     missRate:

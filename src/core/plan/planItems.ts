@@ -1,14 +1,15 @@
 import { shuffle } from 'simple-statistics';
 
-import { canAccess, filterAccessible } from '../access';
-import { groupBy, sortBy } from '../collections';
+import { canAccess } from '../access';
+import { sortBy } from '../collections';
 import { getItemMode, type ContentItem } from '../content/contentItem';
 import type { DomainId } from '../content/types';
 import { createDuePredicate } from '../progress/leitner';
 import { getItemProgress } from '../progress/progressTable';
+import { listSeenPracticeItems } from '../progress/seenItems';
 import { computeDomainStats } from '../progress/stats';
 import type { ItemProgress } from '../progress/types';
-import { createSeededRandom, type RandomSource } from '../random';
+import { createSeededRandom, drawSample } from '../random';
 import { interleaveDomains } from '../selection/ordering';
 import { estimateDurationMs, type Pace } from '../session/pace';
 import { createItemsDraft, type DraftContext } from '../session/sessionDrafts';
@@ -31,38 +32,56 @@ export function hasPlanItems({ contentIndex, progress, isPremium, today }: Study
   });
 }
 
-/** Returns the due items that were ever missed, then the unseen items, then the other due items. */
-function listCandidates(context: StudyContext, random: RandomSource): ContentItem[] {
-  const isDue = createDuePredicate(context.today);
-  const unseenItems: ContentItem[] = [];
-  const dueEntries: { item: ContentItem; itemProgress: ItemProgress }[] = [];
-  for (const item of filterAccessible(context.contentIndex.practiceItems, context.isPremium)) {
-    const itemProgress = getItemProgress(context.progress, item.id);
-    if (!itemProgress) unseenItems.push(item);
-    else if (isDue(itemProgress)) dueEntries.push({ item, itemProgress });
-  }
-  const entries = sortBy(dueEntries, ({ itemProgress }) => itemProgress.lastSeenAt);
-  return [
-    ...entries.filter(({ itemProgress }) => wasEverMissed(itemProgress)).map(({ item }) => item),
-    ...shuffle(unseenItems, random),
-    ...entries.filter(({ itemProgress }) => !wasEverMissed(itemProgress)).map(({ item }) => item),
-  ];
+function drawUnseenItems(
+  { progress, isPremium, random }: DraftContext,
+  items: ContentItem[],
+  count: number,
+): ContentItem[] {
+  return drawSample(
+    random,
+    items,
+    count,
+    (item) => canAccess(item, isPremium) && !getItemProgress(progress, item.id),
+  );
 }
 
-/** Returns the first of `candidates` from each topic that has no answered item. */
-function listNewTopicItems(
-  { contentIndex, progress }: StudyContext,
-  candidates: ContentItem[],
-): ContentItem[] {
-  const seenTopics = new Set<string>();
-  for (const { id, topic } of contentIndex.practiceItems) {
-    if (!seenTopics.has(topic) && getItemProgress(progress, id)) seenTopics.add(topic);
-  }
-  const itemsByTopic = groupBy(
-    candidates.filter(({ topic }) => !seenTopics.has(topic)),
-    ({ topic }) => topic,
+/** Draws one unseen item from each topic that has no answered item. */
+function drawNewTopicItems(context: DraftContext): ContentItem[] {
+  const { contentIndex, progress, random } = context;
+  const seenTopics = new Set(
+    listSeenPracticeItems(contentIndex, progress).map(({ item }) => item.topic),
   );
-  return [...itemsByTopic.values()].flatMap((topicItems) => topicItems.slice(0, 1));
+  const newTopics = drawSample(
+    random,
+    [...contentIndex.practiceItemsByTopic],
+    Infinity,
+    ([topic]) => !seenTopics.has(topic),
+  );
+  return newTopics.flatMap(([, items]) => drawUnseenItems(context, items, 1));
+}
+
+/** Returns the accessible due items, least recently seen first, by whether they were ever missed. */
+function listDueItemsByHistory({
+  contentIndex,
+  progress,
+  isPremium,
+  today,
+}: StudyContext): Record<'missedItems' | 'otherItems', ContentItem[]> {
+  const isDue = createDuePredicate(today);
+  const dueItems = sortBy(
+    listSeenPracticeItems(contentIndex, progress).filter(
+      ({ item, itemProgress }) => isDue(itemProgress) && canAccess(item, isPremium),
+    ),
+    ({ itemProgress }) => itemProgress.lastSeenAt,
+  );
+  return {
+    missedItems: dueItems
+      .filter(({ itemProgress }) => wasEverMissed(itemProgress))
+      .map(({ item }) => item),
+    otherItems: dueItems
+      .filter(({ itemProgress }) => !wasEverMissed(itemProgress))
+      .map(({ item }) => item),
+  };
 }
 
 /** Returns `weight × (1 − mastery)` for each domain. */
@@ -94,29 +113,32 @@ function takeWithinBudget(items: ContentItem[], pace: Pace, budgetMs: number): C
  */
 export function listPlanItems(context: StudyContext, pace: Pace, budgetMs: number): ContentItem[] {
   const random = createSeededRandom(Number(context.today.replaceAll('-', '')));
+  const draftContext = { ...context, random };
   const domainShares = computeDomainShares(context);
+  const maxItemCount = Math.floor(budgetMs / Math.min(...Object.values(pace)));
 
-  function drawItems(items: ContentItem[], limitMs: number): ContentItem[] {
-    // Interleaving sorts its input, so each domain is first cut to the most items that can fit.
-    const maxItemCount = Math.floor(limitMs / Math.min(...Object.values(pace)));
-    const leadingItems = [...groupBy(items, ({ domainId }) => domainId).values()].flatMap(
-      (domainItems) => domainItems.slice(0, maxItemCount),
-    );
-    const mixedItems = interleaveDomains(leadingItems, (id) => domainShares.get(id) ?? 0, random);
+  function takeByDomainShare(items: ContentItem[], limitMs: number): ContentItem[] {
+    const mixedItems = interleaveDomains(items, (id) => domainShares.get(id) ?? 0, random);
     return takeWithinBudget(mixedItems, pace, limitMs);
   }
 
-  const candidates = listCandidates(context, random);
-  const reservedItems = new Set(
-    drawItems(listNewTopicItems(context, candidates), budgetMs * NEW_TOPIC_BUDGET_SHARE),
+  const reservedItems = takeByDomainShare(
+    drawNewTopicItems(draftContext),
+    budgetMs * NEW_TOPIC_BUDGET_SHARE,
   );
-  const otherItems = new Set(
-    drawItems(
-      candidates.filter((item) => !reservedItems.has(item)),
-      budgetMs - estimateDurationMs([...reservedItems], pace),
-    ),
+  const { missedItems, otherItems } = listDueItemsByHistory(context);
+  const drawnItems = Object.values(context.contentIndex.practiceItemsByDomain).flatMap((items) =>
+    drawUnseenItems(draftContext, items, maxItemCount),
   );
-  return candidates.filter((item) => reservedItems.has(item) || otherItems.has(item));
+  const unseenItems = shuffle([...new Set([...reservedItems, ...drawnItems])], random);
+  const candidates = [...missedItems, ...unseenItems, ...otherItems];
+
+  const sharedItems = takeByDomainShare(
+    candidates.filter((item) => !reservedItems.includes(item)),
+    budgetMs - estimateDurationMs(reservedItems, pace),
+  );
+  const planItems = new Set([...reservedItems, ...sharedItems]);
+  return candidates.filter((item) => planItems.has(item));
 }
 
 export function createPlanDraft(context: DraftContext, pace: Pace, budgetMs: number): SessionDraft {

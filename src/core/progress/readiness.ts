@@ -2,10 +2,12 @@ import { sum } from 'simple-statistics';
 
 import { sortBy } from '../collections';
 import { filterByDomain, type ContentIndex } from '../content/contentIndex';
+import { getItemPrompt } from '../content/contentItem';
 import type { DomainId } from '../content/types';
 import { createItemsDraft, orderForStudy, type DraftContext } from '../session/sessionDrafts';
 import type { SessionDraft } from '../session/types';
 import { getItemProgress, type ProgressTable } from './progressTable';
+import { listSeenItems } from './seenItems';
 
 export const MIN_ATTEMPT_COUNT = 25;
 export const MAX_ATTEMPT_COUNT = 200;
@@ -36,20 +38,25 @@ export type Readiness = ReadinessEstimate | InsufficientAttempts;
 interface FirstAttempt {
   domainId: DomainId;
   isCorrect: boolean;
-  answeredAt: string;
 }
 
 function listLatestFirstAttempts(
   contentIndex: ContentIndex,
   progress: ProgressTable,
 ): FirstAttempt[] {
-  const attempts = contentIndex.questions.flatMap(({ id, domainId }) => {
-    const itemProgress = getItemProgress(progress, id);
-    if (!itemProgress) return [];
-    const { firstResult, firstAnsweredAt } = itemProgress;
-    return [{ domainId, isCorrect: firstResult === 'right', answeredAt: firstAnsweredAt }];
-  });
-  return sortBy(attempts, ({ answeredAt }) => answeredAt).slice(-MAX_ATTEMPT_COUNT);
+  const seenQuestions = listSeenItems(contentIndex, progress).filter(
+    ({ item }) => item.type === 'question',
+  );
+  // The answers of one exam share a timestamp. Their stems order them without regard to domain.
+  return sortBy(
+    seenQuestions,
+    ({ item, itemProgress }) => itemProgress.firstAnsweredAt + getItemPrompt(item),
+  )
+    .slice(-MAX_ATTEMPT_COUNT)
+    .map(({ item, itemProgress }) => ({
+      domainId: item.domainId,
+      isCorrect: itemProgress.firstResult === 'right',
+    }));
 }
 
 function estimateScore(contentIndex: ContentIndex, attempts: FirstAttempt[]): ReadinessEstimate {

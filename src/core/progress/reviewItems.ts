@@ -3,7 +3,8 @@ import { findItems } from '../content/contentIndex';
 import type { ContentItem } from '../content/contentItem';
 import type { StudyContext } from '../studyContext';
 import { createDuePredicate, isMissed } from './leitner';
-import { getItemProgress, listItemProgress } from './progressTable';
+import { listItemProgress } from './progressTable';
+import { listSeenPracticeItems } from './seenItems';
 
 /** Returns the missed items, latest first. */
 export function listMissedItems({ contentIndex, progress }: StudyContext): ContentItem[] {
@@ -28,7 +29,9 @@ export function listBookmarkedItems({ contentIndex, bookmarks }: StudyContext): 
 
 export function listDueItems({ contentIndex, progress, today }: StudyContext): ContentItem[] {
   const isDue = createDuePredicate(today);
-  return contentIndex.practiceItems.filter(({ id }) => isDue(getItemProgress(progress, id)));
+  return listSeenPracticeItems(contentIndex, progress)
+    .filter(({ itemProgress }) => isDue(itemProgress))
+    .map(({ item }) => item);
 }
 
 /** Returns each missed, due or bookmarked item once, including locked ones. */

@@ -1,8 +1,10 @@
-import { filterByDomain, type ContentIndex } from '../content/contentIndex';
-import type { ContentItem } from '../content/contentItem';
+import { groupBy } from '../collections';
+import type { ContentIndex } from '../content/contentIndex';
+import { isPracticeCaseQuestion, isPracticeItem } from '../content/contentItem';
 import type { Domain } from '../content/types';
 import { isMastered } from './leitner';
-import { getItemProgress, type ProgressTable } from './progressTable';
+import type { ProgressTable } from './progressTable';
+import { listSeenItems, type SeenItem } from './seenItems';
 
 export interface ItemStats {
   itemCount: number;
@@ -17,38 +19,17 @@ export interface DomainStats extends ItemStats {
   domain: Domain;
 }
 
-function sumItemProgress(items: ContentItem[], progress: ProgressTable): ItemStats {
-  const stats = {
-    itemCount: items.length,
-    masteredCount: 0,
-    learningCount: 0,
-    answerCount: 0,
-    correctCount: 0,
-  };
-  for (const item of items) {
-    const itemProgress = getItemProgress(progress, item.id);
-    if (!itemProgress) continue;
-    if (isMastered(itemProgress)) stats.masteredCount += 1;
-    else stats.learningCount += 1;
+/** A question of a practice case counts toward accuracy only, and one of an exam form toward nothing. */
+export function computeItemStats(itemCount: number, seenItems: SeenItem[] = []): ItemStats {
+  const stats = { itemCount, masteredCount: 0, learningCount: 0, answerCount: 0, correctCount: 0 };
+  for (const { item, itemProgress } of seenItems) {
+    if (isPracticeItem(item))
+      stats[isMastered(itemProgress) ? 'masteredCount' : 'learningCount'] += 1;
+    else if (!isPracticeCaseQuestion(item)) continue;
     stats.answerCount += itemProgress.seen;
     stats.correctCount += itemProgress.correct;
   }
   return stats;
-}
-
-/** `caseQuestions` count toward accuracy but not toward mastery. */
-export function computeItemStats(
-  practiceItems: ContentItem[],
-  caseQuestions: ContentItem[],
-  progress: ProgressTable,
-): ItemStats {
-  const practiceStats = sumItemProgress(practiceItems, progress);
-  const caseStats = sumItemProgress(caseQuestions, progress);
-  return {
-    ...practiceStats,
-    answerCount: practiceStats.answerCount + caseStats.answerCount,
-    correctCount: practiceStats.correctCount + caseStats.correctCount,
-  };
 }
 
 /** Returns one element per domain, in domain order. */
@@ -56,12 +37,15 @@ export function computeDomainStats(
   contentIndex: ContentIndex,
   progress: ProgressTable,
 ): DomainStats[] {
+  const seenItemsByDomain = groupBy(
+    listSeenItems(contentIndex, progress),
+    ({ item }) => item.domainId,
+  );
   return contentIndex.domains.map((domain) => ({
     domain,
     ...computeItemStats(
-      filterByDomain(contentIndex.practiceItems, domain.id),
-      filterByDomain(contentIndex.practiceCaseQuestions, domain.id),
-      progress,
+      contentIndex.practiceItemsByDomain[domain.id].length,
+      seenItemsByDomain.get(domain.id),
     ),
   }));
 }

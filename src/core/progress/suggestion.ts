@@ -9,11 +9,8 @@ function hasUnmasteredItem(
   { contentIndex, progress, isPremium }: StudyContext,
   domainId: DomainId,
 ): boolean {
-  return contentIndex.practiceItems.some(
-    (item) =>
-      item.domainId === domainId &&
-      canAccess(item, isPremium) &&
-      !isMastered(getItemProgress(progress, item.id)),
+  return contentIndex.practiceItemsByDomain[domainId].some(
+    (item) => canAccess(item, isPremium) && !isMastered(getItemProgress(progress, item.id)),
   );
 }
 

@@ -4,6 +4,7 @@ import { canAccess } from '../access';
 import { groupBy, sortBy } from '../collections';
 import type { Topic } from '../content/types';
 import type { StudyContext } from '../studyContext';
+import { listSeenItems } from './seenItems';
 import { computeItemStats, type ItemStats } from './stats';
 
 const WEAKEST_TOPIC_COUNT = 3;
@@ -23,15 +24,14 @@ export function computeTopicStats({
   progress,
   isPremium,
 }: StudyContext): TopicStats[] {
-  const itemsByTopic = groupBy(contentIndex.practiceItems, ({ topic }) => topic);
-  const caseQuestionsByTopic = groupBy(contentIndex.practiceCaseQuestions, ({ topic }) => topic);
+  const seenItemsByTopic = groupBy(listSeenItems(contentIndex, progress), ({ item }) => item.topic);
   return contentIndex.pack.topics
     .map((topic) => {
-      const items = itemsByTopic.get(topic.code) ?? [];
+      const items = contentIndex.practiceItemsByTopic.get(topic.code) ?? [];
       return {
         topic,
         isLocked: !items.some((item) => canAccess(item, isPremium)),
-        ...computeItemStats(items, caseQuestionsByTopic.get(topic.code) ?? [], progress),
+        ...computeItemStats(items.length, seenItemsByTopic.get(topic.code)),
       };
     })
     .filter(({ itemCount }) => itemCount > 0);

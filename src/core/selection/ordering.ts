@@ -1,15 +1,17 @@
-import { shuffle } from 'simple-statistics';
-
 import { groupBy, sortBy } from '../collections';
 import type { DomainId } from '../content/types';
 import { getItemProgress, type ProgressTable } from '../progress/progressTable';
-import type { RandomSource } from '../random';
+import { drawSample, type RandomSource } from '../random';
 
-/** Orders `items`: missed first, then unseen at random, then the rest. Seen items go least recently seen first. */
+/**
+ * Returns the first `count` of `items` in this order: missed, unseen at random, then the rest. Seen
+ * items go least recently seen first.
+ */
 export function orderByPriority<Item extends { id: string }>(
   items: Item[],
   progress: ProgressTable,
   random: RandomSource,
+  count = Infinity,
 ): Item[] {
   const unseenItems: Item[] = [];
   const seenEntries: { item: Item; box: number; lastSeenAt: string }[] = [];
@@ -22,9 +24,9 @@ export function orderByPriority<Item extends { id: string }>(
   const sortedEntries = sortBy(seenEntries, ({ lastSeenAt }) => lastSeenAt);
   return [
     ...sortedEntries.filter(({ box }) => box === 0).map(({ item }) => item),
-    ...shuffle(unseenItems, random),
+    ...drawSample(random, unseenItems, count),
     ...sortedEntries.filter(({ box }) => box > 0).map(({ item }) => item),
-  ];
+  ].slice(0, count);
 }
 
 /**

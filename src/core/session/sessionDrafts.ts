@@ -2,8 +2,7 @@ import { shuffle } from 'simple-statistics';
 
 import { filterAccessible } from '../access';
 import type { CalculationType } from '../calculations/types';
-import { createRange } from '../collections';
-import { filterByDomain } from '../content/contentIndex';
+import { createRange, groupBy } from '../collections';
 import type { ContentItem } from '../content/contentItem';
 import type { DomainFilter } from '../content/types';
 import { computeDomainStats } from '../progress/stats';
@@ -17,6 +16,7 @@ import { createCalculationItem, createSessionItem, listRoundItems } from './sess
 import type { SessionDraft } from './types';
 
 export const QUICK_SESSION_LENGTH = 10;
+const SPARE_TERM_COUNT = 20;
 
 export interface DraftContext extends StudyContext {
   random: RandomSource;
@@ -29,17 +29,21 @@ export interface SessionSetup {
   length: number;
 }
 
-/** Returns the accessible `items`, by priority within a domain and by exam weight across domains. */
+/** Returns up to `count` accessible `items`, by priority within a domain and by exam weight across domains. */
 export function orderForStudy(
   { contentIndex, progress, isPremium, random }: DraftContext,
   items: ContentItem[],
+  count = Infinity,
 ): ContentItem[] {
-  const prioritizedItems = orderByPriority(filterAccessible(items, isPremium), progress, random);
+  const itemsByDomain = groupBy(filterAccessible(items, isPremium), ({ domainId }) => domainId);
+  const prioritizedItems = [...itemsByDomain.values()].flatMap((domainItems) =>
+    orderByPriority(domainItems, progress, random, count),
+  );
   return interleaveDomains(
     prioritizedItems,
     (domainId) => contentIndex.domainById[domainId].weight,
     random,
-  );
+  ).slice(0, count);
 }
 
 /** Creates a mixed session of the accessible `items`, in the given order. */
@@ -58,19 +62,23 @@ export function createModeDraft(
   context: DraftContext,
   { mode, domainFilter, length }: SessionSetup,
 ): SessionDraft {
-  const items = orderForStudy(context, listStudyPool(context, mode, domainFilter));
+  const pool = listStudyPool(context, mode, domainFilter);
   if (mode === 'match') {
+    // The spare terms replace any that have a synonym in every round.
     const rounds = createMatchingRounds(
-      items.filter((item) => item.type === 'term'),
+      orderForStudy(context, pool, length + SPARE_TERM_COUNT).filter(
+        (item) => item.type === 'term',
+      ),
       length,
       context.random,
     );
     return { source: 'mode', mode, domainFilter, items: listRoundItems(rounds), rounds };
   }
+  const items = orderForStudy(context, pool, length);
   if (mode === 'review') {
-    return { ...createItemsDraft(context, 'review', items.slice(0, length)), domainFilter };
+    return { ...createItemsDraft(context, 'review', items), domainFilter };
   }
-  return { ...createItemsDraft(context, 'mode', items.slice(0, length)), mode, domainFilter };
+  return { ...createItemsDraft(context, 'mode', items), mode, domainFilter };
 }
 
 /** Draws from the suggested domain, or from all domains when every accessible item is mastered. */
@@ -78,19 +86,21 @@ export function createQuickDraft(context: DraftContext): SessionDraft {
   const { contentIndex, progress } = context;
   const domainFilter =
     findSuggestedDomain(context, computeDomainStats(contentIndex, progress))?.domain.id ?? 'all';
-  const items = orderForStudy(context, filterByDomain(contentIndex.practiceItems, domainFilter));
+  const pool =
+    domainFilter === 'all'
+      ? contentIndex.practiceItems
+      : contentIndex.practiceItemsByDomain[domainFilter];
+  const items = orderForStudy(context, pool, QUICK_SESSION_LENGTH);
   return {
-    ...createItemsDraft(context, 'quick', items.slice(0, QUICK_SESSION_LENGTH)),
+    ...createItemsDraft(context, 'quick', items),
     domainFilter,
   };
 }
 
 export function createTopicDraft(context: DraftContext, topicCode: string): SessionDraft {
-  const items = orderForStudy(
-    context,
-    context.contentIndex.practiceItems.filter(({ topic }) => topic === topicCode),
-  );
-  return createItemsDraft(context, 'topic', items.slice(0, QUICK_SESSION_LENGTH));
+  const pool = context.contentIndex.practiceItemsByTopic.get(topicCode) ?? [];
+  const items = orderForStudy(context, pool, QUICK_SESSION_LENGTH);
+  return createItemsDraft(context, 'topic', items);
 }
 
 export function createCaseStudyDraft(context: DraftContext, caseStudyId: string): SessionDraft {

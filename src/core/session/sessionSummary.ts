@@ -1,5 +1,5 @@
 import type { ContentIndex } from '../content/contentIndex';
-import type { ContentItem } from '../content/contentItem';
+import { isPracticeItem, type ContentItem } from '../content/contentItem';
 import type { Domain } from '../content/types';
 import { sumAnswers } from '../progress/answerTotals';
 import type { AnswerTotals } from '../progress/types';
@@ -33,8 +33,7 @@ function countNewlyMastered(
   contentIndex: ContentIndex,
   answeredItems: AnsweredItem[],
 ): number | null {
-  const practiceItems = new Set(contentIndex.practiceItems);
-  const practiceAnswers = answeredItems.filter(({ item }) => practiceItems.has(item));
+  const practiceAnswers = answeredItems.filter(({ item }) => isPracticeItem(item));
   if (practiceAnswers.length === 0) return null;
   return practiceAnswers.filter(({ isNewlyMastered }) => isNewlyMastered).length;
 }
