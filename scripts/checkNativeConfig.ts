@@ -88,6 +88,11 @@ async function readAndroidSettings(outputDirectory: string): Promise<Setting[]> 
       expected: 'true',
     },
     {
+      name: 'Android supportsRtl',
+      actual: getMainApplicationOrThrow(manifest).$['android:supportsRtl'],
+      expected: 'false',
+    },
+    {
       name: 'Android firebase_messaging_auto_init_enabled',
       actual: getMainApplicationMetaDataValue(manifest, 'firebase_messaging_auto_init_enabled'),
       expected: 'false',
