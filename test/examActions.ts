@@ -30,7 +30,7 @@ export async function renderExamResults(attempt: ExamAttempt, content: Partial<C
 
 export async function openExamResults() {
   await pressTab('Progress');
-  await pressButton(/mock exam.* correct$/i);
+  await pressButton(/mock exam.* correct, \d+%$/i);
 }
 
 export async function openMockExams() {

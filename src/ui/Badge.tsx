@@ -5,8 +5,10 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import type { Tone } from './theme/palettes';
-import { useAppTheme } from './theme/theme';
+import { getFontStyle, useAppTheme } from './theme/theme';
 import { RADIUS, SPACING } from './theme/tokens';
+
+const ICON_SIZE_EM = 1.1;
 
 interface BadgeProps {
   label: string;
@@ -16,11 +18,12 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'primary', icon, variant = 'badge' }: BadgeProps): ReactNode {
-  const { palette } = useAppTheme();
+  const { palette, textScale } = useAppTheme();
+  const iconSize = ICON_SIZE_EM * getFontStyle(variant, textScale).fontSize;
   return (
     <Row style={styles.frame}>
       <Row gap="xs" style={[styles.badge, { backgroundColor: palette[`${tone}Container`] }]}>
-        {icon && <Icon name={icon} color={tone} size={15} />}
+        {icon && <Icon name={icon} color={tone} size={iconSize} />}
         <AppText variant={variant} color={tone} style={variant === 'toolbar' && styles.counter}>
           {label}
         </AppText>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { useAppTheme } from './theme/theme';
 
@@ -9,6 +10,9 @@ interface FeaturedCardProps {
   overline: string;
   title: string;
   description: string;
+  /** Decorative, so it gives its space to large text. */
+  icon?: IconName;
+  /** Shown beside the text, or under the actions when the text is large. */
   indicator?: ReactNode;
   /** The actions. */
   children: ReactNode;
@@ -19,15 +23,15 @@ export function FeaturedCard({
   overline,
   title,
   description,
+  icon,
   indicator,
   children,
 }: FeaturedCardProps): ReactNode {
   const { hasLargeText } = useAppTheme();
-  const Layout = hasLargeText ? Column : Row;
   return (
     <Card isFeatured gap="md">
-      <Layout gap="md">
-        <Column isFlexible={!hasLargeText} gap="xs">
+      <Row gap="md">
+        <Column isFlexible gap="xs">
           <AppText variant="badge" color="onFeaturedSecondary">
             {overline}
           </AppText>
@@ -43,9 +47,11 @@ export function FeaturedCard({
             {description}
           </AppText>
         </Column>
-        {indicator}
-      </Layout>
+        {!hasLargeText && icon && <Icon name={icon} color="featuredAccent" size={52} />}
+        {!hasLargeText && indicator}
+      </Row>
       {children}
+      {hasLargeText && indicator}
     </Card>
   );
 }

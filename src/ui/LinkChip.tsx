@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge } from './Badge';
-import { MIN_TARGET_SIZE, RADIUS } from './theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { useAppTheme } from './theme/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from './theme/tokens';
 import { Touchable } from './Touchable';
 
 interface LinkChipProps {
@@ -12,13 +15,23 @@ interface LinkChipProps {
 }
 
 export function LinkChip({ label, isLocked, onPress }: LinkChipProps): ReactNode {
+  const { palette } = useAppTheme();
   return (
     <Touchable
       aria-label={isLocked ? `${label}, locked` : label}
       onPress={onPress}
       style={styles.target}
     >
-      <Badge label={label} icon={isLocked ? 'lock-outline' : undefined} />
+      <Row
+        gap="xs"
+        justify="center"
+        style={[styles.chip, { backgroundColor: palette.primaryContainer }]}
+      >
+        {isLocked && <Icon name="lock-outline" color="primary" size={16} />}
+        <AppText variant="label" color="primary">
+          {label}
+        </AppText>
+      </Row>
     </Touchable>
   );
 }
@@ -29,6 +42,8 @@ const styles = StyleSheet.create({
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.tile,
   },
+  chip: { borderRadius: RADIUS.tile, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
 });

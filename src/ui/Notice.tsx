@@ -13,6 +13,8 @@ export interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
+  /** For a notice that stays above the scrolling content, and must leave room for it. */
+  isBanner?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
@@ -20,17 +22,19 @@ export function Notice({
   message,
   tone = 'primary',
   icon = 'information-outline',
+  isBanner = false,
   action,
 }: NoticeProps): ReactNode {
   const { palette, hasLargeText } = useAppTheme();
-  const Layout = hasLargeText ? Column : Row;
+  const isStacked = hasLargeText && !isBanner;
+  const Layout = isStacked ? Column : Row;
   return (
     <Layout
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: palette[`${tone}Container`] }]}
     >
       {!hasLargeText && <Icon name={icon} color={tone} size={20} />}
-      <AppText variant="secondary" color={tone} style={styles.message}>
+      <AppText variant={isBanner ? 'banner' : 'secondary'} color={tone} style={styles.message}>
         {message}
       </AppText>
       {action && <TextButton {...action} color={tone} />}

@@ -9,6 +9,8 @@ import { MIN_TARGET_SIZE, RADIUS } from './theme/tokens';
 
 interface TextButtonProps {
   label: string;
+  /** Replaces `label` as the accessible name, and must contain it. */
+  accessibilityLabel?: string;
   onPress: () => void;
   icon?: IconName;
   color?: ColorName;
@@ -17,6 +19,7 @@ interface TextButtonProps {
 
 export function TextButton({
   label,
+  accessibilityLabel,
   onPress,
   icon,
   color = 'primary',
@@ -25,7 +28,7 @@ export function TextButton({
   const { palette, textScale } = useAppTheme();
   return (
     <Button
-      accessibilityLabel={label}
+      accessibilityLabel={accessibilityLabel ?? label}
       onPress={onPress}
       icon={icon && (({ size }) => <Icon name={icon} color={color} size={size} />)}
       disabled={isDisabled}

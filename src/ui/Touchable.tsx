@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { useAppTheme } from './theme/theme';
 
 interface TouchableProps extends AccessibilityProps {
-  children: ReactNode;
+  children?: ReactNode;
   /** Without a handler the control is disabled. */
   onPress: (() => void) | undefined;
   style?: StyleProp<ViewStyle>;

@@ -30,7 +30,7 @@ describe('the exam clock', () => {
 
     await suspendApp(app, 8 * MINUTE_MS);
 
-    expect(screen.getByRole('button', { name: 'Pause, 12 min left' })).toBeOnTheScreen();
+    expect(screen.getByRole('timer', { name: '12 min left' })).toBeOnTheScreen();
   });
 
   test('runs during a reference look-up', async () => {
@@ -49,7 +49,7 @@ describe('the exam clock', () => {
     await suspendApp(app, HOUR_MS);
     await pressButton('Resume exam');
 
-    expect(screen.getByRole('button', { name: 'Pause, 20 min left' })).toBeOnTheScreen();
+    expect(screen.getByRole('timer', { name: '20 min left' })).toBeOnTheScreen();
   });
 
   test('stops on Close', async () => {
@@ -69,7 +69,7 @@ describe('the exam clock', () => {
 
     await suspendApp(app, -HOUR_MS);
 
-    expect(screen.getByRole('button', { name: 'Pause, 12 min left' })).toBeOnTheScreen();
+    expect(screen.getByRole('timer', { name: '12 min left' })).toBeOnTheScreen();
   });
 });
 

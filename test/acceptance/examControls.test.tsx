@@ -80,7 +80,7 @@ describe('the question grid', () => {
 
     expect(listButtonLabels(/^Question \d/)).toEqual([
       'Question 1, answered',
-      'Question 2, open, flagged',
+      'Question 2, open, flagged, current',
       'Question 3, open',
     ]);
   });

@@ -122,8 +122,8 @@ describe('a second attempt', () => {
     await pressTab('Progress');
 
     expect(listButtonLabels(/^Mock exam A/)).toEqual([
-      'Mock exam A · Retake, Mar 1, 2027 · 1 of 1 correct',
-      'Mock exam A, Mar 1, 2027 · 0 of 1 correct',
+      'Mock exam A · Retake, Mar 1, 2027 · 1 of 1 correct, 100%',
+      'Mock exam A, Mar 1, 2027 · 0 of 1 correct, 0%',
     ]);
   });
 

@@ -86,8 +86,8 @@ describe('exam review', () => {
   });
 
   test.each([
-    ['Missed (2)', ['Question 2, missed', 'Question 3, missed']],
-    ['Flagged (1)', ['Question 1, correct, flagged']],
+    ['Missed (2)', ['Question 2, missed, current', 'Question 3, missed']],
+    ['Flagged (1)', ['Question 1, correct, flagged, current']],
   ])('lists the questions of the filter "%s"', async (filterName, expectedLabels) => {
     await openReview();
 
@@ -154,7 +154,7 @@ describe('exam review', () => {
 
     for (const optionOrder of optionOrders) {
       expect(listOptionLabels()[optionOrder.indexOf(2)]).toContain(
-        'Third party (correct answer). Correct. Rationale 2.',
+        'Correct answer: Third party. Correct. Rationale 2.',
       );
       await pressButton(/^(Next|Done)$/);
     }

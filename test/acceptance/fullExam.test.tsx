@@ -25,7 +25,7 @@ test('the grid of a full form opens on the page of the current question', async 
 
   await pressButton('All questions');
 
-  expect(screen.getByRole('button', { name: 'Question 142, open' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Question 142, open, current' })).toBeOnTheScreen();
 });
 
 test('a full form taken across a kill, a pause and a timeout has the expected score', async () => {

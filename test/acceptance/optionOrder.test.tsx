@@ -36,7 +36,7 @@ describe.each(permutationsHeap([0, 1, 2, 3]).map((optionOrder) => ({ optionOrder
 
       expect(readSavedData().progress[question.id].lastResult).toBe('right');
       expect(listOptionLabels()[correctPosition]).toContain(
-        'Third party (correct answer). Correct. That is a registrar.',
+        'Correct answer: Third party. Correct. That is a registrar.',
       );
     });
   },
@@ -54,10 +54,10 @@ describe('a missed question in review', () => {
     await pressButton(getItemRowLabel(question));
 
     expect(listOptionLabels()).toEqual([
-      'A. Third party (correct answer). Best answer. That is a registrar.',
+      'A. Correct answer: Third party. Best answer. That is a registrar.',
       'B. Regulatory',
       'C. Second party',
-      'D. First party (wrong answer). Your answer. That is internal.',
+      'D. Wrong answer: First party. Your answer. That is internal.',
     ]);
   });
 

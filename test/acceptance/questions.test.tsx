@@ -21,15 +21,13 @@ describe('a wrong answer to a question', () => {
   test('marks the chosen option as wrong', async () => {
     await answerWrongly();
 
-    expect(screen.getByRole('button', { name: /First party \(wrong answer\)/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Wrong answer: First party/ })).toBeOnTheScreen();
   });
 
   test('highlights the correct option', async () => {
     await answerWrongly();
 
-    expect(
-      screen.getByRole('button', { name: /Second party \(correct answer\)/ }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Correct answer: Second party/ })).toBeOnTheScreen();
   });
 
   test('shows the explanation', async () => {

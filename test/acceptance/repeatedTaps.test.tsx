@@ -33,13 +33,14 @@ describe('two taps 80 ms apart', () => {
     expect(readLastSession(app).answers).toHaveLength(1);
   });
 
-  test('on "Next" advance by one question', async () => {
+  test('on "Next" leave the next question unanswered', async () => {
     await startSession('Practice questions', 3);
     await pressButton(/Key/);
 
-    await doubleTap('Next');
+    await doubleTap('Next', /Key/);
 
     expect(screen.getByRole('progressbar', { name: '2 of 3' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Key/ })).toBeEnabled();
   });
 
   test('on "Next" do not answer the next drill', async () => {

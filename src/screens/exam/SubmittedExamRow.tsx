@@ -4,7 +4,6 @@ import { scoreQuestions } from '../../core/exam/examResults';
 import type { ExamAttempt } from '../../core/exam/types';
 import { formatDate, formatPercent } from '../../core/format';
 import { useContentIndex } from '../../state/hooks';
-import { AppText } from '../../ui/AppText';
 import { ListRow } from '../../ui/lists/ListRow';
 import { useAppNavigation } from '../navigation';
 import { getExamTitle } from './examTitle';
@@ -17,7 +16,7 @@ export function SubmittedExamRow({ attempt }: { attempt: ExamAttempt }): ReactNo
     <ListRow
       title={attempt.isRetake ? `${title} · Retake` : title}
       subtitle={`${formatDate(new Date(attempt.startedAt))} · ${correctCount} of ${totalCount} correct`}
-      trailing={<AppText variant="heading">{formatPercent(correctCount, totalCount)}</AppText>}
+      value={formatPercent(correctCount, totalCount)}
       onPress={() => navigation.navigate('Exam', { attemptId: attempt.id })}
     />
   );

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { selectIsPremium } from '../../state/entitlement/entitlementSlice';
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
 import { TextButton } from '../../ui/TextButton';
 import { useAppNavigation } from '../navigation';
 import { SessionSetupSheet } from '../study/SessionSetupSheet';
@@ -22,7 +21,7 @@ export function AllMasteredCard({ isFeatured }: { isFeatured: boolean }): ReactN
           ? 'Review keeps it fresh until exam day'
           : 'Keep them fresh, or unlock the rest of the bank'
       }
-      indicator={<Icon name="trophy-outline" color="featuredAccent" size={56} />}
+      icon="trophy-outline"
     >
       <Button
         variant={isFeatured ? 'featured' : 'secondary'}

@@ -24,6 +24,9 @@ import { STUDY_MODE_DETAILS } from '../shared/studyModes';
 import { StudyModeList } from '../study/StudyModeList';
 import { DomainTopics } from './DomainTopics';
 
+/** A longer name would take more than two lines of display type beside the ring. */
+const MAX_DISPLAY_NAME_LENGTH = 30;
+
 export function DomainDetailScreen({ route }: ScreenProps<'DomainDetail'>): ReactNode {
   const { domainId } = route.params;
   const navigation = useAppNavigation();
@@ -54,7 +57,10 @@ export function DomainDetailScreen({ route }: ScreenProps<'DomainDetail'>): Reac
               icon={DOMAIN_ICONS[domainId]}
               label={`${formatPercent(domain.weight, 1)} of exam`}
             />
-            <AppText role="heading" variant="display">
+            <AppText
+              role="heading"
+              variant={domain.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+            >
               {domain.name}
             </AppText>
           </Column>

@@ -6,7 +6,7 @@ import type { DomainStats } from '../../core/progress/stats';
 import { AppText } from '../../ui/AppText';
 import { IconTile } from '../../ui/IconTile';
 import { RowFrame } from '../../ui/lists/RowFrame';
-import { Row } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { DOMAIN_ICONS } from '../../ui/theme/domainIcons';
 import { useAppTheme } from '../../ui/theme/theme';
 import { RADIUS } from '../../ui/theme/tokens';
@@ -29,15 +29,16 @@ export function DomainRow({
       {accuracyText}
     </AppText>
   );
+  const WeightLayout = hasLargeText ? Column : Row;
   return (
     <RowFrame
       label={`${domain.name}, ${weightText}, ${answerCount === 0 ? 'no answers yet' : `${accuracyText} accuracy`}`}
       leading={<IconTile icon={DOMAIN_ICONS[domain.id]} tone={domain.id} />}
-      trailing={hasLargeText ? undefined : accuracy}
+      trailing={accuracy}
       onPress={() => navigation.navigate('DomainDetail', { domainId: domain.id })}
     >
       <AppText variant="label">{domain.name}</AppText>
-      <Row canWrap={hasLargeText}>
+      <WeightLayout gap="sm">
         <View
           style={[
             styles.weightBar,
@@ -50,8 +51,7 @@ export function DomainRow({
         <AppText variant="caption" color="secondaryText" style={styles.weightText}>
           {weightText}
         </AppText>
-      </Row>
-      {hasLargeText && accuracy}
+      </WeightLayout>
     </RowFrame>
   );
 }

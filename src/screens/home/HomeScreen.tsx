@@ -22,8 +22,8 @@ function ActionsWithoutPlan(): ReactNode {
   return (
     <>
       <SuggestionCard isFeatured />
-      <SessionShortcuts />
       <ResumeCard />
+      <SessionShortcuts />
       <PlanSetupCard />
     </>
   );

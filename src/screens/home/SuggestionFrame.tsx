@@ -3,16 +3,18 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { FeaturedCard } from '../../ui/FeaturedCard';
+import type { IconName } from '../../ui/Icon';
 import { Column } from '../../ui/Stack';
 
 const OVERLINE = 'Suggested next';
 
 interface SuggestionFrameProps {
-  /** False while the plan holds the featured card. The plain card omits `indicator`. */
+  /** False while the plan holds the featured card. The plain card omits `icon` and `indicator`. */
   isFeatured: boolean;
   title: string;
   description: string;
-  indicator: ReactNode;
+  icon?: IconName;
+  indicator?: ReactNode;
   children: ReactNode;
 }
 

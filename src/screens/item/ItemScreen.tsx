@@ -7,6 +7,7 @@ import { useContentIndex } from '../../state/hooks';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenBody } from '../../ui/layout/ScreenBody';
+import { Column } from '../../ui/Stack';
 import { CardAnswer } from '../../ui/study/CardText';
 import type { ScreenProps, StackParamList } from '../navigation';
 import { DrillStatement } from '../question/DrillStatement';
@@ -41,8 +42,10 @@ function ItemDetail({
     case 'drill':
       return (
         <ScreenBody>
-          <DrillStatement drill={item} />
-          <DrillVerdict drill={item} />
+          <Column gap="md">
+            <DrillStatement drill={item} />
+            <DrillVerdict drill={item} />
+          </Column>
         </ScreenBody>
       );
     case 'flashcard':

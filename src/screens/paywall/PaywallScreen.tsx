@@ -16,6 +16,7 @@ import { useAppNavigation, type ScreenProps } from '../navigation';
 import { BackHeader } from '../shared/BackHeader';
 import { PremiumBenefits } from './PremiumBenefits';
 import { formatPrice, ProductOption } from './ProductOption';
+import { ProductPlaceholders } from './ProductPlaceholders';
 import { PurchaseTerms } from './PurchaseTerms';
 import { STORE_MESSAGES, type StoreMessage } from './storeMessages';
 import { useCloseOnUnlock } from './useCloseOnUnlock';
@@ -73,6 +74,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactNode {
         <PageTitle title={isUpgrade ? 'Keep Premium for good' : 'Walk in ready for every domain'} />
         <PremiumBenefits />
         <Column gap="sm" role="radiogroup" aria-label="Premium options">
+          {isLoading && <ProductPlaceholders />}
           {products.map((product) => (
             <ProductOption
               key={product.id}

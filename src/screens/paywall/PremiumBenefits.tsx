@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ContentIndex } from '../../core/content/contentIndex';
 import { formatCount } from '../../core/format';
@@ -8,6 +9,7 @@ import type { IconName } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/Stack';
 import type { Tone } from '../../ui/theme/palettes';
+import { SPACING } from '../../ui/theme/tokens';
 
 interface Benefit {
   icon: IconName;
@@ -49,15 +51,22 @@ function listBenefits({ pack, practiceItemsByMode }: ContentIndex): Benefit[] {
 }
 
 export function PremiumBenefits(): ReactNode {
-  return listBenefits(useContentIndex()).map(({ icon, tone, title, detail }) => (
-    <Row key={icon} gap="md" accessible>
-      <IconTile icon={icon} tone={tone} />
-      <Column isFlexible>
-        <AppText variant="heading">{title}</AppText>
-        <AppText variant="secondary" color="secondaryText">
-          {detail}
-        </AppText>
-      </Column>
-    </Row>
-  ));
+  const benefits = listBenefits(useContentIndex());
+  return (
+    <Column gap="lg" style={styles.list}>
+      {benefits.map(({ icon, tone, title, detail }) => (
+        <Row key={icon} gap="md" accessible>
+          <IconTile icon={icon} tone={tone} />
+          <Column isFlexible>
+            <AppText variant="heading">{title}</AppText>
+            <AppText variant="secondary" color="secondaryText">
+              {detail}
+            </AppText>
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
 }
+
+const styles = StyleSheet.create({ list: { marginVertical: SPACING.sm } });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { Column, Row } from '../../ui/Stack';
@@ -9,7 +10,7 @@ import { useAppNavigation } from '../navigation';
 export function PurchaseTerms({ isUpgrade }: { isUpgrade: boolean }): ReactNode {
   const navigation = useAppNavigation();
   return (
-    <Column>
+    <Column style={styles.terms}>
       <AppText variant="caption" color="secondaryText" align="center">
         {isUpgrade ? LIFETIME_UPGRADE_NOTE : RENEWAL_TERMS}
       </AppText>
@@ -28,3 +29,5 @@ export function PurchaseTerms({ isUpgrade }: { isUpgrade: boolean }): ReactNode 
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ terms: { marginTop: 'auto' } });

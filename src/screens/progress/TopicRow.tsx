@@ -7,7 +7,6 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { RowFrame } from '../../ui/lists/RowFrame';
 import { Row } from '../../ui/Stack';
-import { useAppTheme } from '../../ui/theme/theme';
 import { useAppNavigation } from '../navigation';
 import { useStartSession } from '../shared/useStartSession';
 
@@ -23,7 +22,6 @@ interface TopicRowProps {
 export function TopicRow({ stats, caption, leading, children }: TopicRowProps): ReactNode {
   const navigation = useAppNavigation();
   const startSession = useStartSession();
-  const { hasLargeText } = useAppTheme();
   const { topic, isLocked, answerCount, correctCount } = stats;
 
   function handlePress(): void {
@@ -48,7 +46,7 @@ export function TopicRow({ stats, caption, leading, children }: TopicRowProps): 
     <RowFrame
       label={`Practice ${topic.title}, ${caption}, ${answerCount === 0 ? 'no answers yet' : `${accuracyText} accuracy`}`}
       leading={leading}
-      trailing={hasLargeText ? undefined : accuracy}
+      trailing={accuracy}
       isLocked={isLocked}
       onPress={handlePress}
     >
@@ -59,7 +57,6 @@ export function TopicRow({ stats, caption, leading, children }: TopicRowProps): 
           {caption}
         </AppText>
       </Row>
-      {hasLargeText && <AppText variant="heading">{accuracyText}</AppText>}
     </RowFrame>
   );
 }

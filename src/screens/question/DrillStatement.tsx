@@ -6,7 +6,7 @@ import { AppText } from '../../ui/AppText';
 import { getOutlinedStyle } from '../../ui/controls/choice';
 import { Column } from '../../ui/Stack';
 import { useAppTheme } from '../../ui/theme/theme';
-import { RADIUS } from '../../ui/theme/tokens';
+import { RADIUS, SPACING } from '../../ui/theme/tokens';
 import { TopicBadge } from '../shared/ItemBadges';
 
 export function DrillStatement({ drill }: { drill: DrillItem }): ReactNode {
@@ -25,6 +25,6 @@ export function DrillStatement({ drill }: { drill: DrillItem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, borderRadius: RADIUS.sheet, padding: 20 },
+  card: { flexGrow: 1, borderRadius: RADIUS.sheet, padding: SPACING.lg },
   statement: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { QuestionItem } from '../../core/content/contentItem';
 import { listDisplayedOptions } from '../../core/content/displayedOptions';
+import { gradeResponse } from '../../core/session/grading';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Disclosure } from '../../ui/controls/Disclosure';
@@ -9,6 +10,7 @@ import { Divider } from '../../ui/Divider';
 import { Column } from '../../ui/Stack';
 import { RelatedEntries } from '../shared/RelatedEntries';
 import { ReportProblemButton } from '../shared/ReportProblemButton';
+import { ResultBadge } from './ResultBadge';
 
 export interface ExplanationCardProps {
   question: QuestionItem;
@@ -28,8 +30,11 @@ export function ExplanationCard({
   return (
     <Column gap="xs">
       <Card>
+        {selectedIndex !== undefined && (
+          <ResultBadge result={gradeResponse(question, selectedIndex)} />
+        )}
         <AppText role="heading" variant="heading">
-          {question.solutionSteps ? 'Worked solution' : 'Why this is the best answer'}
+          {question.solutionSteps ? 'Worked solution' : 'The best answer, explained'}
         </AppText>
         <AppText>{question.explanation}</AppText>
         {question.solutionSteps?.map(({ description, equation }, index) => (

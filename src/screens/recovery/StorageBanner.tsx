@@ -36,6 +36,7 @@ export function StorageBanner(): ReactNode {
         <ScreenControls>
           {hasUnsavedChanges && (
             <Notice
+              isBanner
               tone="error"
               icon="content-save-alert-outline"
               message={UNSAVED_MESSAGE}
@@ -44,6 +45,7 @@ export function StorageBanner(): ReactNode {
           )}
           {loadNotice && (
             <Notice
+              isBanner
               tone="warning"
               icon={loadNotice === 'recovered' ? 'backup-restore' : 'alert-outline'}
               message={LOAD_MESSAGES[loadNotice]}

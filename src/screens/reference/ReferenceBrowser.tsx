@@ -14,6 +14,7 @@ import { IconButton } from '../../ui/IconButton';
 import { ScreenControls } from '../../ui/layout/ScreenBars';
 import { VirtualList, type VirtualListHandle } from '../../ui/lists/VirtualList';
 import { Column, Row } from '../../ui/Stack';
+import { useAppTheme } from '../../ui/theme/theme';
 import { NoMatches } from '../shared/NoMatches';
 import { useSearch } from '../shared/useSearch';
 import { EntryRow } from './EntryRow';
@@ -33,6 +34,7 @@ export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter 
   );
   const [preferredType, setPreferredType] = useState<EntryType>('term');
   const [isLetterIndexOpen, setIsLetterIndexOpen] = useState(false);
+  const { hasLargeText } = useAppTheme();
   const listRef = useRef<VirtualListHandle>(null);
 
   const domainResults = results.filter(({ item }) => isInDomain(item, domainFilter));
@@ -46,9 +48,10 @@ export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter 
   const letterGroups = isSearching
     ? []
     : [...groupBy(shownResults, ({ item }) => getEntryInitial(item))];
+  const countSeparator = hasLargeText ? '\n' : ' · ';
   const choices = SEGMENTS.map(({ value, title }) => ({
     value,
-    label: `${title} · ${resultsByType.get(value)?.length ?? 0}`,
+    label: `${title}${countSeparator}${resultsByType.get(value)?.length ?? 0}`,
   }));
 
   function openLetterIndex(): void {

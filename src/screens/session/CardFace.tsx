@@ -5,8 +5,6 @@ import { Row } from '../../ui/Stack';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/tokens';
 import { UndoButton } from './UndoButton';
 
-const FACE_PADDING = 20;
-
 interface CardFaceProps {
   label: string;
   badge: ReactNode;
@@ -41,12 +39,12 @@ export function CardFace({ label, badge, accessory, children, onFlip }: CardFace
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
-  badge: { padding: FACE_PADDING, paddingBottom: 0 },
+  badge: { padding: SPACING.lg, paddingBottom: 0 },
   face: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING.md,
-    padding: FACE_PADDING,
+    padding: SPACING.lg,
     paddingBottom: SPACING.sm,
   },
   controls: { minHeight: MIN_TARGET_SIZE, marginHorizontal: SPACING.sm, marginBottom: SPACING.sm },

@@ -36,13 +36,11 @@ export function QuestionStep({ session, sessionItem, item }: StepProps<QuestionI
           </ScrollIntoView>
         )}
       </QuestionView>
-      <ScreenFooter>
-        <Button
-          label="Next"
-          isDisabled={!answer}
-          onPress={() => dispatch(showNextItem(sessionItem, item))}
-        />
-      </ScreenFooter>
+      {answer && (
+        <ScreenFooter>
+          <Button label="Next" onPress={() => dispatch(showNextItem(sessionItem, item))} />
+        </ScreenFooter>
+      )}
     </>
   );
 }

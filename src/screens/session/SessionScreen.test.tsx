@@ -85,10 +85,10 @@ describe('a drill', () => {
 });
 
 describe('a question', () => {
-  test('disables Next until it is answered', async () => {
+  test('offers no Next until it is answered', async () => {
     await startSession('Practice questions');
 
-    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Next' })).not.toBeOnTheScreen();
   });
 
   test('announces the correct option after a wrong answer', async () => {

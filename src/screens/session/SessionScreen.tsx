@@ -43,6 +43,7 @@ export function SessionScreen(): ReactNode {
       {skippedItemCount > 0 && (
         <ScreenControls>
           <Notice
+            isBanner
             tone="warning"
             icon="lock-outline"
             message={`Premium has ended. Skipped ${formatCount(skippedItemCount, 'locked item')}.`}

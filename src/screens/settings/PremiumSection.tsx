@@ -8,7 +8,6 @@ import { openSubscriptionManagement } from '../../state/entitlement/purchaseThun
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { FeaturedCard } from '../../ui/FeaturedCard';
-import { Icon } from '../../ui/Icon';
 import { ListCard } from '../../ui/lists/ListCard';
 import { ListRow } from '../../ui/lists/ListRow';
 import { Notice } from '../../ui/Notice';
@@ -45,13 +44,7 @@ export function PremiumSection(): ReactNode {
         overline="Your access"
         title={premium && kind ? `Premium, ${kind}` : 'Free preview'}
         description={description}
-        indicator={
-          <Icon
-            name={premium ? 'check-decagram' : 'lock-open-variant-outline'}
-            color="featuredAccent"
-            size={44}
-          />
-        }
+        icon={premium ? 'check-decagram' : 'lock-open-variant-outline'}
       >
         {kind !== 'lifetime' && (
           <Button

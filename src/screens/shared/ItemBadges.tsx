@@ -4,6 +4,7 @@ import type { ContentIndex } from '../../core/content/contentIndex';
 import type { ContentItem } from '../../core/content/contentItem';
 import { useContentIndex } from '../../state/hooks';
 import { Badge } from '../../ui/Badge';
+import { useAppTheme } from '../../ui/theme/theme';
 
 export function formatItemTopic(
   { domainById, topicByCode }: ContentIndex,
@@ -18,5 +19,7 @@ export function TopicBadge({ item }: { item: ContentItem }): ReactNode {
 
 /** Names only the domain, for an unanswered item whose topic would hint at its answer. */
 export function DomainBadge({ item }: { item: ContentItem }): ReactNode {
-  return <Badge label={useContentIndex().domainById[item.domainId].name} tone={item.domainId} />;
+  const { name, shortName } = useContentIndex().domainById[item.domainId];
+  const { hasLargeText } = useAppTheme();
+  return <Badge label={hasLargeText ? shortName : name} tone={item.domainId} />;
 }

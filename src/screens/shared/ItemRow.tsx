@@ -7,11 +7,13 @@ import { useContentIndex } from '../../state/hooks';
 import { AppText } from '../../ui/AppText';
 import { HighlightedText } from '../../ui/HighlightedText';
 import { RowFrame } from '../../ui/lists/RowFrame';
+import { useAppTheme } from '../../ui/theme/theme';
 import { formatItemTopic } from './ItemBadges';
 import { useIsLocked } from './useIsLocked';
 import { useOpenContent } from './useOpenContent';
 
 const MAX_PROMPT_LINES = 3;
+const MAX_LARGE_PROMPT_LINES = 6;
 
 interface ItemRowProps {
   item: ContentItem;
@@ -33,6 +35,7 @@ export function ItemRow({
   const contentIndex = useContentIndex();
   const openContent = useOpenContent();
   const isLocked = useIsLocked(item);
+  const { hasLargeText } = useAppTheme();
   const prompt = getItemPrompt(item);
   const topicText = formatItemTopic(contentIndex, item);
   return (
@@ -47,7 +50,7 @@ export function ItemRow({
         )
       }
     >
-      <AppText numberOfLines={MAX_PROMPT_LINES}>
+      <AppText numberOfLines={hasLargeText ? MAX_LARGE_PROMPT_LINES : MAX_PROMPT_LINES}>
         {promptParts ? <HighlightedText parts={promptParts} /> : prompt}
       </AppText>
       <AppText variant="caption" color={item.domainId}>

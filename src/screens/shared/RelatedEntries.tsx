@@ -25,7 +25,7 @@ export function RelatedEntries({ entryIds }: { entryIds: string[] }): ReactNode 
   if (entries.length === 0) return null;
   // Each chip is taller than it looks, for its touch target, so the rows need no spacing.
   return (
-    <Row canWrap style={{ rowGap: 0, marginVertical: -8 }}>
+    <Row canWrap style={{ rowGap: 0, marginVertical: -4 }}>
       {entries.map((entry) => (
         <EntryLink key={entry.id} entry={entry} />
       ))}

@@ -51,6 +51,7 @@ export function CalculationsScreen(): ReactNode {
           ({ calculationType, totals, isLocked }) => (
             <ListRow
               key={calculationType}
+              icon="calculator-variant-outline"
               title={CALCULATION_CATALOG[calculationType].title}
               subtitle={
                 totals ? `${totals.correctCount} of ${totals.answerCount} correct` : 'Not tried yet'

@@ -73,7 +73,11 @@ export function SessionSetupSheet({
       accessory={
         mode !== 'match' &&
         mode !== 'review' && (
-          <TextButton label={`Browse ${itemNoun}s`} onPress={() => openBrowseList(mode)} />
+          <TextButton
+            label="Browse"
+            accessibilityLabel={`Browse ${itemNoun}s`}
+            onPress={() => openBrowseList(mode)}
+          />
         )
       }
       footer={

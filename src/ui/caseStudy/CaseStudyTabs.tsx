@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CaseStudy } from '../../core/content/types';
 import { Button } from '../Button';
-import { ScreenControls } from '../layout/ScreenBars';
+import { ScreenControls, ScreenFooter } from '../layout/ScreenBars';
 import { ScreenBody } from '../layout/ScreenBody';
 import { Column } from '../Stack';
 import { CaseBrief } from './CaseBrief';
@@ -66,13 +66,13 @@ export function CaseStudyTabs({
         <TabPanel isVisible={selection.tab === 'brief'}>
           <CaseBrief caseStudy={caseStudy} onOpenExhibit={selectTab} />
           {initialTab === 'brief' && (
-            <ScreenControls>
+            <ScreenFooter>
               <Button
                 variant="secondary"
                 label="Go to the question"
                 onPress={() => selectTab('question')}
               />
-            </ScreenControls>
+            </ScreenFooter>
           )}
         </TabPanel>
         {caseStudy.exhibits.map((exhibit, index) => (

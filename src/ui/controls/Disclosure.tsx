@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginVertical: -SPACING.sm,
     marginHorizontal: -SPACING.lg,
+    paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
 });

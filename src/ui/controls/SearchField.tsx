@@ -16,12 +16,12 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, query, onChange }: SearchFieldProps): ReactNode {
-  const { palette, textScale, dark } = useAppTheme();
+  const { palette, textScale, hasLargeText, dark } = useAppTheme();
   return (
     <Searchbar
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={hasLargeText ? 'Search' : label}
       value={query}
       onChangeText={onChange}
       maxLength={MAX_QUERY_LENGTH}

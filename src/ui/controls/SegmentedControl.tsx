@@ -21,7 +21,13 @@ export function Segment({ label, role, isSelected, onPress }: SegmentProps): Rea
   const state = role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
   return (
     <Touchable role={role} {...state} onPress={onPress} style={styles.target}>
-      <View style={[styles.segment, isSelected && { backgroundColor: palette.surface }]}>
+      <View
+        style={[
+          styles.segment,
+          role === 'tab' && styles.tab,
+          isSelected && { backgroundColor: palette.surface },
+        ]}
+      >
         <AppText variant="toolbar" color={isSelected ? 'text' : 'secondaryText'} align="center">
           {label}
         </AppText>
@@ -69,7 +75,8 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control - TRACK_INSET,
   },
+  tab: { paddingHorizontal: SPACING.sm },
 });

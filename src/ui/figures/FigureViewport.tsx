@@ -24,7 +24,7 @@ export function FigureViewport({ minScale, renderContent }: FigureViewportProps)
   }
   return (
     <Column gap="xs" onLayout={handleLayout}>
-      <ScrollView horizontal>
+      <ScrollView horizontal tabIndex={0}>
         <View style={{ width: requiredWidth }}>{renderContent(requiredWidth)}</View>
       </ScrollView>
       <Row justify="center">

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Row } from '../Stack';
+import { Column, Row } from '../Stack';
 import { useAppTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 
@@ -14,32 +14,47 @@ export function StatsCard({
 }): ReactNode {
   // On a small phone, any enlarged label is wider than an equal share of the card.
   const isTextEnlarged = useAppTheme().textScale > 1;
+  const Layout = isTextEnlarged ? Column : Row;
   return (
     <Card>
-      <Row gap="xs" canWrap={isTextEnlarged} style={styles.row}>
+      <Layout gap="xs">
         {stats.map(({ label, value }) => (
           <View
             key={label}
             accessible
             role="group"
             aria-label={`${label}: ${value}`}
-            style={isTextEnlarged ? styles.wrappingStat : styles.equalStat}
+            style={isTextEnlarged ? styles.statRow : styles.statColumn}
           >
-            <AppText variant="title" align="center">
-              {value}
-            </AppText>
-            <AppText variant="caption" color="secondaryText" align="center">
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              align={isTextEnlarged ? undefined : 'center'}
+            >
               {label}
+            </AppText>
+            <AppText variant="title" style={styles.value}>
+              {value}
             </AppText>
           </View>
         ))}
-      </Row>
+      </Layout>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', rowGap: SPACING.sm },
-  equalStat: { flex: 1 },
-  wrappingStat: { flexGrow: 1, maxWidth: '100%' },
+  statColumn: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+  },
+  statRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  value: { flexShrink: 0 },
 });

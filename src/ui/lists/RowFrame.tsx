@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { Icon } from '../Icon';
+import { useAppTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 
@@ -16,6 +17,7 @@ export interface RowFrameProps extends Pick<AccessibilityProps, 'role' | 'aria-c
   onPress?: () => void;
 }
 
+/** Large text takes the whole width: `leading` and the chevron are omitted, and the rest goes under it. */
 export function RowFrame({
   children,
   label,
@@ -25,27 +27,32 @@ export function RowFrame({
   onPress,
   ...accessibilityProps
 }: RowFrameProps): ReactNode {
+  const { hasLargeText } = useAppTheme();
+  const hasIcon = onPress !== undefined && (isLocked || !hasLargeText);
+  const rowStyle = [styles.row, hasLargeText ? styles.stacked : styles.horizontal];
   const content = (
     <>
-      {leading}
-      <View style={styles.content}>{children}</View>
+      {!hasLargeText && leading}
+      <View style={[styles.content, hasLargeText ? styles.fullWidth : styles.flexible]}>
+        {children}
+      </View>
       {trailing ??
-        (onPress && (
+        (hasIcon && (
           <Icon
             name={isLocked ? 'lock-outline' : 'chevron-right'}
             color="secondaryText"
-            size={20}
+            size={hasLargeText ? 28 : 20}
           />
         ))}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       {...accessibilityProps}
       aria-label={isLocked ? `${label}, locked` : label}
       onPress={onPress}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </Touchable>
@@ -53,13 +60,10 @@ export function RowFrame({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  content: { flex: 1, gap: 2 },
+  row: { minHeight: 56, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  horizontal: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stacked: { alignItems: 'flex-start', justifyContent: 'center', gap: SPACING.sm },
+  content: { gap: 2 },
+  flexible: { flex: 1 },
+  fullWidth: { alignSelf: 'stretch' },
 });

@@ -89,6 +89,7 @@ export function VirtualList<Row extends object>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       maintainVisibleContentPosition={{ disabled: true }}
+      tabIndex={0}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -21,7 +21,7 @@ const SLIDE_TIMING = { duration: 200 };
 interface BottomSheetProps {
   title: string;
   children: ReactNode;
-  /** Shown beside the title. */
+  /** Shown beside the title, or above `children` when the text is large. */
   accessory?: ReactNode;
   footer?: ReactNode;
   onDismiss: () => void;
@@ -35,7 +35,7 @@ export function BottomSheet({
   footer,
   onDismiss,
 }: BottomSheetProps): ReactNode {
-  const { palette } = useAppTheme();
+  const { palette, hasLargeText } = useAppTheme();
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
@@ -76,17 +76,20 @@ export function BottomSheet({
             <View collapsable={false}>
               <View style={[styles.dragHandle, { backgroundColor: palette.outline }]} />
               <Row style={styles.titleRow}>
-                <Row isFlexible canWrap justify="space-between" style={styles.title}>
+                <Row isFlexible justify="space-between" style={styles.title}>
                   <AppText role="heading" variant="title">
                     {title}
                   </AppText>
-                  {accessory}
+                  {!hasLargeText && accessory}
                 </Row>
                 <IconButton icon="close" label="Close" color="secondaryText" onPress={onDismiss} />
               </Row>
             </View>
           </GestureDetector>
-          <OverlayScrollView>{children}</OverlayScrollView>
+          <OverlayScrollView>
+            {hasLargeText && accessory}
+            {children}
+          </OverlayScrollView>
           {footer && <ScreenFooter>{footer}</ScreenFooter>}
         </Animated.View>
       </Modal>

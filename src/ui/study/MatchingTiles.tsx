@@ -96,9 +96,12 @@ const styles = StyleSheet.create({
   term: {
     minHeight: MIN_TARGET_SIZE,
     maxWidth: '100%',
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 2,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: 17,
   },
   // Gives the check mark its room, so that the tiles do not move when one is matched.

@@ -11,17 +11,16 @@ import { BUTTON_HEIGHT, RADIUS, SPACING } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 
 const OPTION_APPEARANCES = {
-  open: { tone: undefined, icon: undefined, textColor: 'text', labelSuffix: '' },
-  selected: { tone: 'primary', icon: undefined, textColor: 'text', labelSuffix: '' },
+  open: { tone: undefined, icon: undefined, textColor: 'text' },
+  selected: { tone: 'primary', icon: undefined, textColor: 'text' },
   struck: {
     tone: undefined,
     icon: undefined,
     textColor: 'secondaryText',
-    labelSuffix: ', struck out',
   },
-  correct: { tone: 'success', icon: 'check', textColor: 'text', labelSuffix: ' (correct answer)' },
-  wrong: { tone: 'error', icon: 'close', textColor: 'text', labelSuffix: ' (wrong answer)' },
-  unselected: { tone: undefined, icon: undefined, textColor: 'secondaryText', labelSuffix: '' },
+  correct: { tone: 'success', icon: 'check', textColor: 'text' },
+  wrong: { tone: 'error', icon: 'close', textColor: 'text' },
+  unselected: { tone: undefined, icon: undefined, textColor: 'secondaryText' },
 } as const;
 
 export type OptionStatus = keyof typeof OPTION_APPEARANCES;
@@ -36,6 +35,14 @@ interface OptionRowProps {
   onToggleStrike?: () => void;
 }
 
+/** Keeps the visible text in one piece, for voice control. */
+function describeOption({ letter, text, status, note }: OptionRowProps): string {
+  const visibleText = note ? `${text}. ${note.title} ${note.text}` : text;
+  if (status === 'correct') return `${letter}. Correct answer: ${visibleText}`;
+  if (status === 'wrong') return `${letter}. Wrong answer: ${visibleText}`;
+  return `${letter}. ${visibleText}${status === 'struck' ? ', struck out' : ''}`;
+}
+
 export function OptionRow({
   letter,
   text,
@@ -45,14 +52,14 @@ export function OptionRow({
   onToggleStrike,
 }: OptionRowProps): ReactNode {
   const { palette, hasLargeText } = useAppTheme();
-  const { tone, icon, textColor, labelSuffix } = OPTION_APPEARANCES[status];
+  const { tone, icon, textColor } = OPTION_APPEARANCES[status];
   const radioProps =
     onToggleStrike && ({ role: 'radio', 'aria-checked': status === 'selected' } as const);
   return (
     <View style={[styles.frame, getOutlinedStyle(palette, tone)]}>
       <Touchable
         {...radioProps}
-        aria-label={`${letter}. ${text}${labelSuffix}${note ? `. ${note.title} ${note.text}` : ''}`}
+        aria-label={describeOption({ letter, text, status, note })}
         onPress={onPress}
         style={[
           styles.option,

@@ -73,8 +73,7 @@ function CellButton({ cell, width, isCurrent, onPress }: CellButtonProps): React
   const borderColor = palette[isCurrent ? 'text' : statusBorder];
   return (
     <Touchable
-      aria-label={`Question ${questionIndex + 1}, ${status}${isFlagged ? ', flagged' : ''}`}
-      aria-selected={isCurrent}
+      aria-label={`Question ${questionIndex + 1}, ${status}${isFlagged ? ', flagged' : ''}${isCurrent ? ', current' : ''}`}
       onPress={onPress}
       style={[styles.cell, { width, backgroundColor: palette[fill], borderColor }]}
     >

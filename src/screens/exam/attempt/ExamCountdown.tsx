@@ -21,27 +21,24 @@ interface ExamCountdownProps {
 
 export function ExamCountdown({ attempt, onPause }: ExamCountdownProps): ReactNode {
   const countdownMs = useAppSelector((state) => getCountdownMs(attempt, selectNowMs(state)));
-  const timeLabel = `${formatMinutes(countdownMs)} left`;
-  const badge = (
-    <Badge
-      variant="toolbar"
-      tone={countdownMs < LOW_TIME_MS ? 'error' : 'primary'}
-      icon={onPause ? 'pause' : 'timer-outline'}
-      label={formatDuration(countdownMs)}
-    />
-  );
-  return onPause ? (
-    <Touchable aria-label={`Pause, ${timeLabel}`} onPress={onPause} style={styles.button}>
-      {badge}
-    </Touchable>
-  ) : (
-    <View accessible role="timer" aria-label={timeLabel} style={styles.timer}>
-      {badge}
+  return (
+    <View style={[styles.frame, !onPause && styles.inset]}>
+      <View accessible role="timer" aria-label={`${formatMinutes(countdownMs)} left`}>
+        <Badge
+          variant="toolbar"
+          tone={countdownMs < LOW_TIME_MS ? 'error' : 'primary'}
+          icon={onPause ? 'pause' : 'timer-outline'}
+          label={formatDuration(countdownMs)}
+        />
+      </View>
+      {/* A sibling of the timer, so that the name of the button does not change with the time. */}
+      {onPause && <Touchable aria-label="Pause" onPress={onPause} style={styles.button} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', borderRadius: RADIUS.control },
-  timer: { marginRight: SPACING.md },
+  frame: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  inset: { marginRight: SPACING.md },
+  button: { position: 'absolute', inset: 0, borderRadius: RADIUS.control },
 });

@@ -11,7 +11,6 @@ import { selectStreakDayCount } from '../../../state/progressSelectors';
 import { selectPace } from '../../../state/study/studySelectors';
 import { Button } from '../../../ui/Button';
 import { FeaturedCard } from '../../../ui/FeaturedCard';
-import { Icon } from '../../../ui/Icon';
 import { ProgressRing } from '../../../ui/indicators/ProgressRing';
 import { useResumeSession } from '../../shared/useResumeSession';
 import { useStartSession } from '../../shared/useStartSession';
@@ -88,7 +87,7 @@ export function DonePlanCard({ goal }: { goal: DailyGoal }): ReactNode {
       overline="Today's plan"
       title="Done for today"
       description={`You studied for ${formatMinutes(goal.studiedMs)}. ${streakText}`}
-      indicator={<Icon name="check-circle-outline" color="featuredAccent" size={56} />}
+      icon="check-circle-outline"
     >
       <Button
         variant="featured"

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../../ui/Button';
 import { FeaturedCard } from '../../../ui/FeaturedCard';
-import { Icon } from '../../../ui/Icon';
 import { useAppNavigation } from '../../navigation';
 
 export function CaughtUpCard(): ReactNode {
@@ -12,7 +11,7 @@ export function CaughtUpCard(): ReactNode {
       overline="Today's plan"
       title="All caught up"
       description="You have seen every item, and nothing more is due today."
-      indicator={<Icon name="check-all" color="featuredAccent" size={56} />}
+      icon="check-all"
     >
       <Button
         variant="featured"
@@ -31,7 +30,7 @@ export function FreeItemsUsedCard(): ReactNode {
       overline="Today's plan"
       title="No free items left today"
       description="They come back as they fall due. Premium opens the rest of the bank."
-      indicator={<Icon name="lock-open-variant-outline" color="featuredAccent" size={56} />}
+      icon="lock-open-variant-outline"
     >
       <Button
         variant="featured"

@@ -5,7 +5,6 @@ import { useAppDispatch } from '../../../state/hooks';
 import { settingsChanged } from '../../../state/settings';
 import { Button } from '../../../ui/Button';
 import { FeaturedCard } from '../../../ui/FeaturedCard';
-import { Icon } from '../../../ui/Icon';
 import { TextButton } from '../../../ui/TextButton';
 import { useAppNavigation } from '../../navigation';
 import { useStartSession } from '../../shared/useStartSession';
@@ -20,7 +19,7 @@ export function ExamDayCard(): ReactNode {
       overline="Exam day"
       title="Good luck today"
       description="No plan today. Save your energy for the exam."
-      indicator={<Icon name="flag-checkered" color="featuredAccent" size={56} />}
+      icon="flag-checkered"
     >
       <Button
         variant="featured"
@@ -45,7 +44,7 @@ export function ExamDatePassedCard(): ReactNode {
       overline="Study plan"
       title="Your exam date has passed"
       description="We hope it went well. Your progress is still here."
-      indicator={<Icon name="calendar-check-outline" color="featuredAccent" size={56} />}
+      icon="calendar-check-outline"
     >
       <Button
         variant="featured"
