@@ -47,7 +47,7 @@ export function DevShell({
           )}
         </View>
       )}
-      <Toaster position="top-center" />
+      <Toaster position="top-center" theme="system" />
     </View>
   );
 }

@@ -1,9 +1,10 @@
-import { sample } from 'simple-statistics';
+import { chunk, sample, shuffle } from 'simple-statistics';
 
 import { filterAccessible } from '../../src/core/access';
 import { MASTERED_BOX } from '../../src/core/progress/leitner';
 import { createItemsDraft, createQuickDraft } from '../../src/core/session/sessionDrafts';
 import { createEmptyUserData } from '../../src/core/userData';
+import { examClockCheckpointed } from '../../src/state/exam/examSlice';
 import { addBookmarks } from './addBookmarks';
 import { addActiveExam, addSubmittedExam, getFullExamRequest } from './addExam';
 import { addPlan, addPlanHistory, createDailyDraft } from './addPlanHistory';
@@ -11,12 +12,17 @@ import { addSession } from './addSession';
 import { defineScenario, type Scenario, type ScenarioBuilder } from './ScenarioBuilder';
 
 const BOOKMARK_COUNT = 12;
+const SESSION_LENGTH = 25;
 const DAYS_BETWEEN_PASSES = 2;
 
 /** Answers every accessible practice item correctly. */
 function addPerfectPass(builder: ScenarioBuilder, isPremium: boolean): void {
   const items = filterAccessible(builder.contentIndex.practiceItems, isPremium);
-  addSession(builder, (context) => createItemsDraft(context, 'review', items), { accuracy: 1 });
+  for (const sessionItems of chunk(shuffle(items, builder.random), SESSION_LENGTH)) {
+    addSession(builder, (context) => createItemsDraft(context, 'review', sessionItems), {
+      accuracy: 1,
+    });
+  }
 }
 
 function masterAllItems(builder: ScenarioBuilder, isPremium: boolean): void {
@@ -86,6 +92,11 @@ export const SCENARIOS = {
   yearOfHistory: definePlanScenario({ historyDayCount: 365, daysUntilExam: 30 }),
   activeFullExam: defineScenario((builder) => {
     addActiveExam(builder, getFullExamRequest(builder), 42);
+  }),
+  /** Its time ran out while the app was closed, so the launch submits it. */
+  timedOutExam: defineScenario((builder) => {
+    const { id } = addActiveExam(builder, { questionCount: 25 }, 20);
+    builder.dispatch(examClockCheckpointed({ attemptId: id, nowMs: builder.timeMs }));
   }),
   submittedFullExam: defineScenario((builder) =>
     addSubmittedExam(builder, getFullExamRequest(builder)),

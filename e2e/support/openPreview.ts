@@ -7,17 +7,23 @@ import { saveUserData } from '../../dev/saveUserData';
 import { SCENARIOS } from '../../dev/scenarios/learnerScenarios';
 import type { Scenario } from '../../dev/scenarios/ScenarioBuilder';
 import type { Settings } from '../../src/core/settings';
+import { loadUserData } from '../../src/state/persistence/loadUserData';
+import { writeSnapshot } from '../../src/state/persistence/snapshot';
 import { contentIndex } from './content';
 
 /** 18:00 local time on Thursday, March 18, 2027. */
 export const START_TIME_MS = new Date(2027, 2, 18, 18).getTime();
 const SEED = 1;
 
+export const SCENARIO_INPUT = { contentIndex, nowMs: START_TIME_MS, seed: SEED };
+
 export interface PreviewOptions extends LaunchOptions {
   scenario?: Scenario;
   settings?: Partial<Settings>;
   /** Raw values that replace those of `scenario` in the main storage. */
   rawValues?: Record<string, string>;
+  /** Saves the automatic copy that recovery reads. */
+  hasSnapshot?: boolean;
   isPremium?: boolean;
   storeState?: Partial<FakeStoreState>;
   /** The system's theme. */
@@ -28,10 +34,12 @@ function listStoredValues({
   scenario = SCENARIOS.newUser,
   settings,
   rawValues = {},
+  hasSnapshot = false,
 }: PreviewOptions) {
   const storage = createMemoryInstances();
-  const userData = scenario({ contentIndex, nowMs: START_TIME_MS, seed: SEED });
+  const userData = scenario(SCENARIO_INPUT);
   saveUserData(storage, { ...userData, settings: { ...userData.settings, ...settings } });
+  if (hasSnapshot) writeSnapshot(storage.snapshot, userData, loadUserData(storage).revision);
   for (const [key, value] of Object.entries(rawValues)) storage.main.set(key, value);
 
   return (['main', 'snapshot'] as const).flatMap((instanceName) =>

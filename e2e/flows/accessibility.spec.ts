@@ -1,0 +1,49 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+
+import { MIN_TARGET_SIZE } from '../../src/ui/theme/tokens';
+import { ALL_STATES } from '../states/allStates';
+import { openScreenState } from '../states/ScreenState';
+import { switchTheme } from '../support/switchTheme';
+
+const CONTROL_ROLES = ['button', 'radio', 'searchbox', 'switch', 'tab'] as const;
+
+async function listSeriousViolations(page: Page) {
+  // The preview has no frames, so axe does not need the extra page that its default mode opens.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+    );
+}
+
+async function listSmallControls(page: Page) {
+  const controls = CONTROL_ROLES.map((role) => page.getByRole(role, { disabled: false })).reduce(
+    (union, locator) => union.or(locator),
+  );
+  const sizes = await controls.evaluateAll((elements: HTMLElement[]) =>
+    elements.map(({ ariaLabel, textContent, offsetWidth, offsetHeight }) => ({
+      name: ariaLabel ?? textContent,
+      width: offsetWidth,
+      height: offsetHeight,
+    })),
+  );
+  return sizes.filter(({ width, height }) => Math.min(width, height) < MIN_TARGET_SIZE);
+}
+
+const mainStates = Object.entries(ALL_STATES).filter(([, state]) => state.isMain);
+
+for (const [stateName, state] of mainStates) {
+  test(`${stateName} is accessible`, async ({ page }) => {
+    await openScreenState(page, state);
+    expect.soft(await listSmallControls(page), 'controls under 48 dp').toEqual([]);
+    expect.soft(await listSeriousViolations(page), 'axe in the light theme').toEqual([]);
+
+    await switchTheme(page, 'dark');
+    expect.soft(await listSeriousViolations(page), 'axe in the dark theme').toEqual([]);
+  });
+}
