@@ -1,6 +1,7 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, use, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import type { Settings } from '../core/settings';
@@ -19,9 +20,15 @@ export function ThemeProvider({ theme, textScale, children }: ThemeProviderProps
   const systemTextScale = use(SystemTextScaleContext);
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
   const appTheme = createTheme(isDark, systemTextScale * textScale);
+  const barStyle = isDark ? 'light' : 'dark';
+
+  // System views, such as the share sheet and toasts, follow this override.
+  useEffect(() => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme), [theme]);
+
   return (
     <PaperProvider theme={appTheme}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       <Column isFlexible style={{ backgroundColor: appTheme.palette.background }}>
         {children}
       </Column>

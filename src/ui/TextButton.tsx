@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import type { ColorName } from './theme/palettes';
 import { getFontStyle, useAppTheme } from './theme/theme';
@@ -38,7 +39,9 @@ export function TextButton({
       contentStyle={styles.content}
       style={styles.button}
     >
-      {label}
+      <AppText variant="toolbar" color={isDisabled ? 'secondaryText' : color}>
+        {label}
+      </AppText>
     </Button>
   );
 }

@@ -18,6 +18,8 @@ export function Touchable({ children, ...props }: TouchableProps): ReactNode {
     <TouchableRipple
       borderless
       role="button"
+      // Before Android 9, Paper's default ripple can hide the fill of the view.
+      background={{ color: palette.ripple, foreground: true }}
       rippleColor={palette.ripple}
       underlayColor={palette.ripple}
       {...props}

@@ -21,7 +21,9 @@ export function Segment({ label, role, isSelected, onPress }: SegmentProps): Rea
   const state = role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
   return (
     <Touchable role={role} {...state} onPress={onPress} style={styles.target}>
+      {/* Android drops the radius of a flattened view that later gains a background. */}
       <View
+        collapsable={false}
         style={[
           styles.segment,
           role === 'tab' && styles.tab,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../theme/theme';
 import { MAX_CONTENT_WIDTH } from '../theme/tokens';
@@ -15,6 +15,8 @@ interface ScreenProps {
 export function Screen({ children, hasTabBar = false }: ScreenProps): ReactNode {
   const { palette } = useAppTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  // The storage banner can push the frame down.
+  const frameTop = useSafeAreaFrame().y;
   const insetStyle = {
     paddingTop: top,
     paddingRight: right,
@@ -24,6 +26,7 @@ export function Screen({ children, hasTabBar = false }: ScreenProps): ReactNode 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={frameTop - insetStyle.paddingBottom}
       style={[styles.background, { backgroundColor: palette.background }]}
     >
       <View style={[styles.content, insetStyle]}>{children}</View>

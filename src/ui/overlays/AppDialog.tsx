@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ScreenFooter } from '../layout/ScreenBars';
 import { Column } from '../Stack';
-import { RADIUS, SPACING } from '../theme/tokens';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 import { Overlay, OverlayScrollView } from './Overlay';
+
+const MAX_WIDTH = 358;
 
 interface AppDialogProps {
   title: string;
@@ -27,9 +30,11 @@ export function AppDialog({
   dismissLabel,
   onDismiss,
 }: AppDialogProps): ReactNode {
+  // On iOS, Paper applies `maxWidth` to the content but not to its background.
+  const width = Math.min(useSafeAreaFrame().width - 2 * SCREEN_MARGIN, MAX_WIDTH);
   return (
     <Overlay>
-      <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+      <Dialog visible onDismiss={onDismiss} style={[styles.dialog, { width }]}>
         <Column role="alertdialog" aria-label={title} style={styles.content}>
           <OverlayScrollView>
             <AppText role="heading" variant="title">
@@ -50,12 +55,11 @@ export function AppDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    width: '90%',
-    maxWidth: 420,
-    maxHeight: '94%',
+    maxHeight: '100%',
+    flexShrink: 1,
     alignSelf: 'center',
     marginHorizontal: 0,
-    marginVertical: 0,
+    marginVertical: SPACING.lg,
     borderRadius: RADIUS.sheet,
   },
   content: { flexShrink: 1, padding: SPACING.xs },

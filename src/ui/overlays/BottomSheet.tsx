@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Modal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../AppText';
@@ -37,6 +37,8 @@ export function BottomSheet({
 }: BottomSheetProps): ReactNode {
   const { palette, hasLargeText } = useAppTheme();
   const insets = useSafeAreaInsets();
+  // On iOS, Paper does not center a surface that only `maxWidth` limits.
+  const width = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => {
@@ -61,7 +63,7 @@ export function BottomSheet({
         onDismiss={onDismiss}
         overlayAccessibilityLabel="Dismiss"
         style={styles.wrapper}
-        contentContainerStyle={styles.container}
+        contentContainerStyle={[styles.container, { width }]}
       >
         <Animated.View
           role="dialog"
@@ -99,7 +101,7 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: SPACING.xl },
-  container: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, maxHeight: '100%', alignSelf: 'center' },
+  container: { maxWidth: '100%', maxHeight: '100%', alignSelf: 'center' },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   dragHandle: {
     width: 36,

@@ -7,7 +7,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { Column } from '../Stack';
@@ -31,6 +31,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 export function Overlay({ children }: { children: ReactNode }): ReactNode {
   const setOverlayCount = use(SetOverlayCountContext);
   useEffect(() => {
+    Keyboard.dismiss();
     setOverlayCount?.((count) => count + 1);
     return () => setOverlayCount?.((count) => count - 1);
   }, [setOverlayCount]);
