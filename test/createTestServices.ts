@@ -29,7 +29,12 @@ export function createTestServices() {
     generateId: () => `id-${(idCount += 1)}`,
     storage: createMemoryInstances(),
     purchases: createFakePurchaseService({ clock, storage: createMemoryStorage() }),
-    feedback: { playHaptic: jest.fn(), showToast: jest.fn(), announceMessage: jest.fn() },
+    feedback: {
+      playHaptic: jest.fn(),
+      showToast: jest.fn(),
+      announceMessage: jest.fn(),
+      queueAnnouncement: jest.fn(),
+    },
     lifecycle: createFakeLifecycleService(),
     reminders: createFakeReminderService(),
     systemTextScale: createFakeTextScaleService(1),

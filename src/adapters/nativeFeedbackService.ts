@@ -21,4 +21,6 @@ export const nativeFeedbackService: FeedbackService = {
   showToast: (kind, title) =>
     void toast({ title, preset: TOAST_PRESETS[kind], duration: TOAST_DURATION_SECONDS }),
   announceMessage: (message) => AccessibilityInfo.announceForAccessibility(message),
+  queueAnnouncement: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
 };

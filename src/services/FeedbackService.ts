@@ -6,4 +6,6 @@ export interface FeedbackService {
   showToast: (kind: ToastKind, title: string) => void;
   /** Speaks `message` when a screen reader is active. */
   announceMessage: (message: string) => void;
+  /** Like `announceMessage`, but waits for the current speech to end. */
+  queueAnnouncement: (message: string) => void;
 }

@@ -16,3 +16,7 @@ export function showToast(kind: ToastKind, title: string): AppThunk {
     feedback.announceMessage(title);
   };
 }
+
+export function queueAnnouncement(message: string): AppThunk {
+  return (_dispatch, _getState, { feedback }) => feedback.queueAnnouncement(message);
+}

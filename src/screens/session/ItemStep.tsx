@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BookmarkButton } from '../shared/BookmarkButton';
+import { usePromptAnnouncement } from '../shared/usePromptAnnouncement';
 import { CardStep } from './CardStep';
 import { DrillStep } from './DrillStep';
 import { QuestionStep } from './QuestionStep';
@@ -16,11 +17,13 @@ function ItemContent({ item, ...stepProps }: StepProps): ReactNode {
 /** Shows one item in its own format, under the session's header. */
 export function ItemStep(stepProps: StepProps): ReactNode {
   const { session, sessionItem } = stepProps;
+  usePromptAnnouncement(stepProps.item);
   return (
     <>
       <SessionHeader position={session.items.indexOf(sessionItem) + 1} total={session.items.length}>
         <BookmarkButton itemId={sessionItem.itemId} />
       </SessionHeader>
+
       <ItemContent {...stepProps} />
     </>
   );

@@ -173,3 +173,9 @@ describe('"Report a problem"', () => {
     expect(services.feedback.showToast).toHaveBeenCalledWith('error', 'Could not open sharing');
   });
 });
+
+test('announces the prompt of an item when it appears', async () => {
+  const { services } = await startSession('True or false');
+
+  expect(services.feedback.queueAnnouncement).toHaveBeenLastCalledWith(drill.statement);
+});

@@ -7,6 +7,7 @@ import { chooseExamOption } from '../../../state/exam/examThunks';
 import { useAppDispatch, useContentIndex } from '../../../state/hooks';
 import { QuestionView } from '../../question/QuestionView';
 import { RemovedContent } from '../../shared/UnavailableContent';
+import { usePromptAnnouncement } from '../../shared/usePromptAnnouncement';
 import { useGuardedHandler } from '../../shared/useGuardedHandler';
 import { ExamPaceBadge } from './ExamPaceBadge';
 
@@ -19,6 +20,7 @@ export function ExamQuestionView({ attempt }: { attempt: ExamAttempt }): ReactNo
   );
   const examQuestion = questions[currentIndex];
   const question = examQuestion && itemById.get(examQuestion.itemId);
+  usePromptAnnouncement(question);
   if (!examQuestion || question?.type !== 'question') return <RemovedContent />;
 
   return (
