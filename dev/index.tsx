@@ -1,20 +1,34 @@
 import { registerRootComponent } from 'expo';
+import { use, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { contentPack } from '../content/contentPack';
 import { applyDeviceState } from './applyDeviceState';
+import { keepCoveredScreensLaidOut } from './browser/keepCoveredScreensLaidOut';
 import { makeHiddenViewsInert } from './browser/makeHiddenViewsInert';
 import { createDevServices } from './createDevServices';
 import { DevShell } from './DevShell';
-import { injectFault } from './injectFault';
+import { injectFault, type AppInputs } from './injectFault';
 import { readLaunchGlobals } from './launchOptions';
 
-const { launchOptions = {}, initialDeviceState } = readLaunchGlobals();
+const { launchOptions = {}, initialDeviceState, contentPack: injectedPack } = readLaunchGlobals();
 
-const services = createDevServices(launchOptions);
-if (initialDeviceState) applyDeviceState(services, initialDeviceState);
-const appInputs = injectFault({ services, contentPack }, launchOptions.fault);
+async function loadAppInputs(): Promise<AppInputs> {
+  const services = createDevServices(launchOptions);
+  if (initialDeviceState) applyDeviceState(services, initialDeviceState);
+  // The dynamic import keeps the real pack out of a launch that the benchmark times with another.
+  const contentPack = injectedPack ?? (await import('./bundledContentPack')).contentPack;
+  return injectFault({ services, contentPack }, launchOptions.fault);
+}
 
-if (Platform.OS === 'web') makeHiddenViewsInert();
+const appInputsPromise = loadAppInputs();
 
-registerRootComponent(() => <DevShell {...appInputs} hasDevTab={!launchOptions.isDevTabHidden} />);
+function DevRoot(): ReactNode {
+  return <DevShell {...use(appInputsPromise)} hasDevTab={!launchOptions.isDevTabHidden} />;
+}
+
+if (Platform.OS === 'web') {
+  keepCoveredScreensLaidOut();
+  makeHiddenViewsInert();
+}
+
+registerRootComponent(DevRoot);

@@ -3,7 +3,7 @@ import type { DevServices } from './createDevServices';
 
 export type FaultName = 'storageFull' | 'storeUnresponsive' | 'remindersBlocked' | 'renderError';
 
-interface AppInputs {
+export interface AppInputs {
   services: DevServices;
   contentPack: ContentPack;
 }

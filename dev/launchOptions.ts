@@ -1,3 +1,4 @@
+import type { ContentPack } from '../src/core/content/types';
 import type { StorageInstances } from '../src/services/KeyValueStorage';
 import type { FakeStoreState } from './fakes/createFakePurchaseService';
 import type { FaultName } from './injectFault';
@@ -19,10 +20,12 @@ export interface InitialDeviceState {
   storedValues: { instanceName: keyof StorageInstances; key: string; value: string }[];
 }
 
-/** The globals that e2e/support/openPreview.ts sets before the bundle runs. */
+/** The globals that e2e/ sets before the bundle runs. */
 interface LaunchGlobals {
   launchOptions?: LaunchOptions;
   initialDeviceState?: InitialDeviceState;
+  /** Replaces the bundled pack. */
+  contentPack?: ContentPack;
 }
 
 export function readLaunchGlobals(): LaunchGlobals {

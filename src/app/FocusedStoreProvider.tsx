@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Provider, useStore } from 'react-redux';
 
 import { useAppNavigation } from '../screens/navigation';
@@ -7,7 +7,7 @@ import { useAppNavigation } from '../screens/navigation';
  * Notifies the selectors of a screen only while it is focused, and once when it regains focus.
  * Otherwise each answer would recompute the statistics of every mounted tab.
  */
-function FocusedStoreProvider({ children }: { children: ReactNode }): ReactNode {
+export function FocusedStoreProvider({ children }: { children: ReactNode }): ReactNode {
   const store = useStore();
   const navigation = useAppNavigation();
   const focusedStore = useMemo(() => {
@@ -24,9 +24,4 @@ function FocusedStoreProvider({ children }: { children: ReactNode }): ReactNode 
     return { ...store, subscribe };
   }, [store, navigation]);
   return <Provider store={focusedStore}>{children}</Provider>;
-}
-
-/** The `screenLayout` of both navigators. */
-export function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
-  return <FocusedStoreProvider>{children}</FocusedStoreProvider>;
 }

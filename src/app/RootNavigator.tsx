@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { DocumentScreen } from '../screens/documents/DocumentScreen';
 import { LicensesScreen } from '../screens/documents/LicensesScreen';
@@ -23,7 +23,7 @@ import { CaseStudiesScreen } from '../screens/study/CaseStudiesScreen';
 import { useAppDispatch } from '../state/hooks';
 import { refreshTime } from '../state/lifecycle';
 import { useAppTheme } from '../ui/theme/theme';
-import { renderScreenLayout } from './FocusedStoreProvider';
+import { FocusedStoreProvider } from './FocusedStoreProvider';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -34,6 +34,10 @@ const WITHOUT_BACK_GESTURE = {
   fullScreenGestureEnabled: false,
   animation: 'slide_from_bottom',
 } as const;
+
+function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return <FocusedStoreProvider>{children}</FocusedStoreProvider>;
+}
 
 export function RootNavigator(): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { HomeScreen } from '../screens/home/HomeScreen';
 import type { TabParamList } from '../screens/navigation';
@@ -8,7 +8,8 @@ import { ReferenceScreen } from '../screens/reference/ReferenceScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StudyScreen } from '../screens/study/StudyScreen';
 import { TabBar } from '../ui/layout/TabBar';
-import { renderScreenLayout } from './FocusedStoreProvider';
+import { FocusedStoreProvider } from './FocusedStoreProvider';
+import { PreloadedTab } from './PreloadedTab';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -45,11 +46,19 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   );
 }
 
+function renderTabLayout({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <FocusedStoreProvider>
+      <PreloadedTab>{children}</PreloadedTab>
+    </FocusedStoreProvider>
+  );
+}
+
 export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={renderTabLayout}
       tabBar={renderTabBar}
     >
       {TABS.map(({ name, component }) => (

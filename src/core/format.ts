@@ -1,4 +1,5 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from './time';
+import { formatShortDay } from './calendar';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, toLocalDate } from './time';
 
 export const NO_DATA_TEXT = '—';
 
@@ -33,5 +34,5 @@ export function formatMinutes(durationMs: number): string {
 
 /** Formats the local date of `time` as `Jan 9, 2027`. */
 export function formatDate(time: Date): string {
-  return time.toLocaleDateString('en-US', { month: 'short', day: 'numeric', year: 'numeric' });
+  return `${formatShortDay(toLocalDate(time))}, ${time.getFullYear()}`;
 }

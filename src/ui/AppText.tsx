@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from './theme/palettes';
-import { getFontStyle, useAppTheme } from './theme/theme';
+import { useAppTheme } from './theme/theme';
 import type { TextVariant } from './theme/tokens';
 
 interface AppTextProps extends TextProps {
@@ -18,16 +18,22 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { palette, textScale } = useAppTheme();
+  const { textVariantStyles, textColorStyles } = useAppTheme();
   return (
     <Text
       allowFontScaling={false}
       style={[
-        getFontStyle(variant, textScale),
-        { color: palette[color], textAlign: align, flexShrink: 1 },
+        textVariantStyles[variant],
+        textColorStyles[color],
+        align && alignStyles[align],
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

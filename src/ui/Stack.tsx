@@ -11,15 +11,12 @@ interface StackProps extends ViewProps {
 
 interface RowProps extends StackProps {
   canWrap?: boolean;
-  justify?: 'space-between' | 'center';
+  justify?: keyof typeof justifyStyles;
 }
 
 export function Column({ gap, isFlexible, style, ...viewProps }: StackProps): ReactNode {
   return (
-    <View
-      style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]}
-      {...viewProps}
-    />
+    <View style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} {...viewProps} />
   );
 }
 
@@ -27,7 +24,7 @@ export function Row({ gap = 'sm', canWrap, justify, style, ...stackProps }: RowP
   return (
     <Column
       gap={gap}
-      style={[styles.row, canWrap && styles.wrapping, { justifyContent: justify }, style]}
+      style={[styles.row, canWrap && styles.wrapping, justify && justifyStyles[justify], style]}
       {...stackProps}
     />
   );
@@ -37,4 +34,18 @@ const styles = StyleSheet.create({
   flexible: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
+});
+
+const gapStyles = StyleSheet.create({
+  xs: { gap: SPACING.xs },
+  sm: { gap: SPACING.sm },
+  md: { gap: SPACING.md },
+  lg: { gap: SPACING.lg },
+  xl: { gap: SPACING.xl },
+  xxl: { gap: SPACING.xxl },
+});
+
+const justifyStyles = StyleSheet.create({
+  'space-between': { justifyContent: 'space-between' },
+  center: { justifyContent: 'center' },
 });

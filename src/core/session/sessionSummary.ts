@@ -33,7 +33,9 @@ function countNewlyMastered(
   contentIndex: ContentIndex,
   answeredItems: AnsweredItem[],
 ): number | null {
-  const practiceAnswers = answeredItems.filter(({ item }) => isPracticeItem(item));
+  const practiceAnswers = answeredItems.filter(
+    ({ item, sessionItem }) => !sessionItem.calculation && isPracticeItem(item),
+  );
   if (practiceAnswers.length === 0) return null;
   return practiceAnswers.filter(({ isNewlyMastered }) => isNewlyMastered).length;
 }

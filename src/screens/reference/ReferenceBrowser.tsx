@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { groupBy } from '../../core/collections';
 import { getEntryInitial } from '../../core/content/alphabet';
@@ -29,7 +28,7 @@ const SEGMENTS: { value: EntryType; title: string }[] = [
 
 /** The search field, the two segments and the list: A–Z without a query, by relevance with one. */
 export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter }): ReactNode {
-  const { query, setQuery, resultsQuery, results } = useSearch(
+  const { query, setQuery, clearQuery, fieldKey, results } = useSearch(
     useContentSelector(selectReferenceSearchIndex),
   );
   const [preferredType, setPreferredType] = useState<EntryType>('term');
@@ -44,7 +43,7 @@ export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter 
     ? preferredType
     : (domainResults[0]?.item.type ?? preferredType);
   const shownResults = resultsByType.get(shownType) ?? [];
-  const isSearching = resultsQuery !== '';
+  const isSearching = query !== '';
   const letterGroups = isSearching
     ? []
     : [...groupBy(shownResults, ({ item }) => getEntryInitial(item))];
@@ -53,11 +52,6 @@ export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter 
     value,
     label: `${title}${countSeparator}${resultsByType.get(value)?.length ?? 0}`,
   }));
-
-  function openLetterIndex(): void {
-    Keyboard.dismiss();
-    setIsLetterIndexOpen(true);
-  }
 
   function scrollToLetter(letter: string): void {
     setIsLetterIndexOpen(false);
@@ -69,14 +63,14 @@ export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter 
       <ScreenControls>
         <Row>
           <Column isFlexible>
-            <SearchField label="Search reference" query={query} onChange={setQuery} />
+            <SearchField key={fieldKey} label="Search reference" onSearch={setQuery} />
           </Column>
           {!isSearching && (
             <IconButton
               isFilled
               icon="sort-alphabetical-variant"
               label="Jump to a letter"
-              onPress={openLetterIndex}
+              onPress={() => setIsLetterIndexOpen(true)}
             />
           )}
         </Row>
@@ -88,14 +82,14 @@ export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter 
         />
       </ScreenControls>
       {shownResults.length === 0 ? (
-        <NoMatches onShowAll={() => setQuery('')} />
+        <NoMatches onShowAll={clearQuery} />
       ) : (
         <VirtualList
           ref={listRef}
           rows={isSearching ? shownResults : letterGroups.flat(2)}
           getRowKey={({ item }) => item.id}
-          renderRow={(result) => <EntryRow result={result} query={resultsQuery} />}
-          scrollResetKey={shownType + resultsQuery}
+          renderRow={(result) => <EntryRow result={result} query={query} />}
+          scrollResetKey={shownType + query}
         />
       )}
       {isLetterIndexOpen && (

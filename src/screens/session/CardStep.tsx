@@ -29,33 +29,34 @@ export function CardStep({ session, sessionItem, item }: StepProps<SelfGradedIte
   const faces = getCardFaces(item);
   const isEntry = item.type !== 'flashcard';
 
-  const flipCard = useGuardedHandler(() => {
-    setIsFlipped(!isFlipped);
-    if (!isFlipped) dispatch(revealCard(item));
+  const showFront = useGuardedHandler(() => setIsFlipped(false));
+  const showBack = useGuardedHandler(() => {
+    setIsFlipped(true);
+    dispatch(revealCard(item));
   });
 
   function gradeCard(result: AnswerResult): boolean {
     return dispatch(submitAnswer(sessionItem, item, result));
   }
 
-  const flipButton = <TextButton label="Tap to flip" color="secondaryText" onPress={flipCard} />;
+  const flipButton = <TextButton label="Tap to flip" color="secondaryText" onPress={showBack} />;
   const front = (
     <CardFace
       label={`Card front: ${isEntry ? `${ENTRY_QUESTION} ` : ''}${faces.front}`}
       badge={<DomainBadge item={item} />}
       accessory={flipButton}
-      onFlip={flipCard}
+      onFlip={showBack}
     >
       {isEntry && <AppText color="secondaryText">{ENTRY_QUESTION}</AppText>}
       <CardHeadline text={faces.front} />
     </CardFace>
   );
-  const back = isRevealed && (
+  const back = (
     <CardFace
       label={`Card back: ${faces.front} ${describeCardBack(faces)}`}
       badge={<TopicBadge item={item} />}
       accessory={<ReportProblemButton isCompact item={item} />}
-      onFlip={flipCard}
+      onFlip={showFront}
     >
       <CardAnswer faces={faces} />
     </CardFace>
@@ -89,7 +90,7 @@ export function CardStep({ session, sessionItem, item }: StepProps<SelfGradedIte
             />
           </Row>
         ) : (
-          <Button label="Show answer" onPress={flipCard} />
+          <Button label="Show answer" onPress={showBack} />
         )}
       </ScreenFooter>
     </>

@@ -5,6 +5,7 @@ import { findAnswer } from '../../core/session/sessionProgress';
 import { useAppDispatch } from '../../state/hooks';
 import { showNextItem, submitAnswer } from '../../state/study/answerThunks';
 import { Button } from '../../ui/Button';
+import { Deferred } from '../../ui/Deferred';
 import { ScreenFooter } from '../../ui/layout/ScreenBars';
 import { ScrollIntoView } from '../../ui/layout/ScreenBody';
 import { ExplanationCard } from '../question/ExplanationCard';
@@ -31,9 +32,11 @@ export function QuestionStep({ session, sessionItem, item }: StepProps<QuestionI
       >
         <UndoButton />
         {answer && (
-          <ScrollIntoView>
-            <ExplanationCard {...questionProps} />
-          </ScrollIntoView>
+          <Deferred>
+            <ScrollIntoView>
+              <ExplanationCard {...questionProps} />
+            </ScrollIntoView>
+          </Deferred>
         )}
       </QuestionView>
       {answer && (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { ContentItem } from '../../core/content/contentItem';
 import type { SearchIndex, SearchResult } from '../../core/search/searchIndex';
@@ -9,14 +9,20 @@ const FIRST_CHUNK_DELAY_MS = 300;
 interface Search<Item extends ContentItem> {
   query: string;
   setQuery: (query: string) => void;
-  /** The query that `results` belong to. It follows `query` after the keystroke has painted. */
-  resultsQuery: string;
+  clearQuery: () => void;
+  /** The `key` of the SearchField. `clearQuery` changes it, which empties the field. */
+  fieldKey: number;
   results: SearchResult<Item>[];
 }
 
 export function useSearch<Item extends ContentItem>(searchIndex: SearchIndex<Item>): Search<Item> {
   const [query, setQuery] = useState('');
-  const resultsQuery = useDeferredValue(query.trim());
+  const [fieldKey, setFieldKey] = useState(0);
+
+  function clearQuery(): void {
+    setQuery('');
+    setFieldKey(fieldKey + 1);
+  }
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -29,5 +35,5 @@ export function useSearch<Item extends ContentItem>(searchIndex: SearchIndex<Ite
     return () => clearTimeout(timer);
   }, [searchIndex]);
 
-  return { query, setQuery, resultsQuery, results: searchIndex.searchItems(resultsQuery) };
+  return { query, setQuery, clearQuery, fieldKey, results: searchIndex.searchItems(query) };
 }

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { canAccess } from '../../core/access';
 import { getItemPrompt } from '../../core/content/contentItem';
@@ -46,7 +45,7 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): ReactNode {
   const { title, itemNoun } = STUDY_MODE_DETAILS[mode];
   const contentIndex = useContentIndex();
   const isPremium = useAppSelector(selectIsPremium);
-  const { query, setQuery, resultsQuery, results } = useSearch(
+  const { query, setQuery, clearQuery, fieldKey, results } = useSearch(
     useContentSelector(selectBrowseSearchIndexes)[mode],
   );
   const [filter, setFilter] = useState<TopicFilter>({ ...ALL_TOPICS, domainFilter });
@@ -55,23 +54,18 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): ReactNode {
   const filterText = describeTopicFilter(contentIndex, filter);
   const filteredResults = results.filter(({ item }) => matchesTopicFilter(item, filter));
 
-  function openFilter(): void {
-    Keyboard.dismiss();
-    setIsFilterOpen(true);
-  }
-
   function showAll(): void {
-    setQuery('');
+    clearQuery();
     setFilter(ALL_TOPICS);
   }
 
   return (
     <Screen>
       <BackHeader title={title}>
-        <TextButton icon="filter-variant" label="Topics" onPress={openFilter} />
+        <TextButton icon="filter-variant" label="Topics" onPress={() => setIsFilterOpen(true)} />
       </BackHeader>
       <ScreenControls>
-        <SearchField label={`Search ${itemNoun}s`} query={query} onChange={setQuery} />
+        <SearchField key={fieldKey} label={`Search ${itemNoun}s`} onSearch={setQuery} />
         <AppText variant="toolbar" color="secondaryText">
           {formatCount(filteredResults.length, itemNoun)} · {filterText}
         </AppText>
@@ -85,10 +79,10 @@ export function BrowseScreen({ route }: ScreenProps<'Browse'>): ReactNode {
           renderRow={(result) => (
             <ItemRow
               item={result.item}
-              promptParts={splitHighlights(getItemPrompt(result.item), result, resultsQuery)}
+              promptParts={splitHighlights(getItemPrompt(result.item), result, query)}
             />
           )}
-          scrollResetKey={resultsQuery + filterText}
+          scrollResetKey={query + filterText}
         />
       )}
       {isFilterOpen && (

@@ -1,4 +1,4 @@
-import type { PayloadAction } from '@reduxjs/toolkit';
+import { current, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ItemMode } from '../../core/content/contentItem';
 import { addAnswer } from '../../core/progress/answerTotals';
@@ -50,7 +50,8 @@ export function reduceAnswerSubmitted(
   const { sessionItem, mode, result, selectedIndex, answeredAt, date } = payload;
   const { itemId, calculation } = sessionItem;
   const session = state.sessions[payload.sessionId];
-  if (session?.state !== 'active' || findAnswer(session, itemId)) return;
+  // Searching the draft itself would create a proxy for every answer.
+  if (session?.state !== 'active' || findAnswer(current(session), itemId)) return;
 
   session.undoRecord = payload.isSelfGraded
     ? {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
@@ -11,19 +11,26 @@ import { getOutlinedStyle } from './choice';
 
 interface SearchFieldProps {
   label: string;
-  query: string;
-  onChange: (query: string) => void;
+  /** Runs as a transition, so that a keystroke paints before its results do. */
+  onSearch: (query: string) => void;
 }
 
-export function SearchField({ label, query, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ label, onSearch }: SearchFieldProps): ReactNode {
+  const [text, setText] = useState('');
   const { palette, textScale, hasLargeText, dark } = useAppTheme();
+
+  function handleTextChange(nextText: string): void {
+    setText(nextText);
+    startTransition(() => onSearch(nextText.trim()));
+  }
+
   return (
     <Searchbar
       role="searchbox"
       aria-label={label}
       placeholder={hasLargeText ? 'Search' : label}
-      value={query}
-      onChangeText={onChange}
+      value={text}
+      onChangeText={handleTextChange}
       maxLength={MAX_QUERY_LENGTH}
       autoCorrect={false}
       autoCapitalize="none"
@@ -32,7 +39,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
       icon={() => <Icon name="magnify" color="secondaryText" size={24} />}
       // Paper's own clear button is under 48 dp, and screen readers find it while it is invisible.
       right={() =>
-        query !== '' && (
+        text !== '' && (
           <IconButton
             icon="close-circle"
             label="Clear search"

@@ -19,10 +19,13 @@ export function ProgressBar({
 }): ReactNode {
   const { palette } = useAppTheme();
   const fraction = useAnimatedFraction(part, total);
-  const widthStyle = useAnimatedStyle(() => ({ width: `${100 * fraction.get()}%` }));
+  // Sliding a full-width bar needs no layout pass, unlike changing its width.
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${100 * (fraction.get() - 1)}%` }],
+  }));
   return (
     <View style={[styles.bar, { backgroundColor: palette.outline }]}>
-      <Animated.View style={[styles.bar, { backgroundColor: palette[tone] }, widthStyle]} />
+      <Animated.View style={[styles.bar, { backgroundColor: palette[tone] }, offsetStyle]} />
     </View>
   );
 }

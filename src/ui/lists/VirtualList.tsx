@@ -7,12 +7,15 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Divider } from '../Divider';
 import { useAppTheme } from '../theme/theme';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
+
+/** About one row. Each search keystroke renders every row within this distance of the viewport. */
+const DRAW_DISTANCE = 100;
 
 export interface VirtualListHandle {
   scrollToHeading: (heading: string) => void;
@@ -70,6 +73,7 @@ export function VirtualList<Row extends object>({
     <FlashList
       ref={listRef}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(row) => (typeof row === 'string' ? row : getRowKey(row))}
       getItemType={(row) => typeof row}
       renderItem={({ item: row, index }) =>
@@ -90,7 +94,7 @@ export function VirtualList<Row extends object>({
       ListHeaderComponentStyle={styles.header}
       maintainVisibleContentPosition={{ disabled: true }}
       tabIndex={0}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -2,6 +2,7 @@ import { MotiView } from 'moti';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Deferred } from '../Deferred';
 import { useAppTheme } from '../theme/theme';
 import { RADIUS } from '../theme/tokens';
 
@@ -53,7 +54,7 @@ export function FlipCard({
         {front}
       </Face>
       <Face isVisible={isFlipped} hiddenAngle="180deg">
-        {back}
+        <Deferred>{back}</Deferred>
       </Face>
     </>
   );

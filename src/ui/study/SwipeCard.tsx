@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { AnswerResult } from '../../core/progress/types';
 import { Badge } from '../Badge';
+import { Deferred } from '../Deferred';
 import { useAppTheme } from '../theme/theme';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 
@@ -107,8 +108,10 @@ export function SwipeCard({
       <GestureDetector gesture={swipeGesture}>
         <Animated.View style={[styles.card, dragStyle]}>
           {children}
-          {isEnabled && <GradeHint result="right" offsetX={offsetX} />}
-          {isEnabled && <GradeHint result="wrong" offsetX={offsetX} />}
+          <Deferred>
+            <GradeHint result="right" offsetX={offsetX} />
+            <GradeHint result="wrong" offsetX={offsetX} />
+          </Deferred>
         </Animated.View>
       </GestureDetector>
     </View>

@@ -1,3 +1,4 @@
+import { StyleSheet, type TextStyle } from 'react-native';
 import {
   configureFonts,
   MD3DarkTheme,
@@ -6,10 +7,13 @@ import {
   type MD3Theme,
 } from 'react-native-paper';
 
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palettes';
+import { createRecord } from '../../core/collections';
+import { DARK_PALETTE, LIGHT_PALETTE, type ColorName, type Palette } from './palettes';
 import { FONT_FAMILIES, TEXT_VARIANTS, type TextVariant } from './tokens';
 
 const LARGE_TEXT_SCALE = 1.4;
+const TEXT_VARIANT_NAMES = Object.keys(TEXT_VARIANTS) as TextVariant[];
+const COLOR_NAMES = Object.keys(LIGHT_PALETTE) as ColorName[];
 
 export interface AppTheme extends MD3Theme {
   palette: Palette;
@@ -17,6 +21,9 @@ export interface AppTheme extends MD3Theme {
   textScale: number;
   /** Whether side-by-side layouts must stack to leave room for their text. */
   hasLargeText: boolean;
+  /** Built once per theme, because every text uses one of each. */
+  textVariantStyles: Record<TextVariant, TextStyle>;
+  textColorStyles: Record<ColorName, TextStyle>;
 }
 
 interface FontStyle {
@@ -33,6 +40,15 @@ export function createTheme(isDark: boolean, textScale: number): AppTheme {
     palette,
     textScale,
     hasLargeText: textScale >= LARGE_TEXT_SCALE,
+    textVariantStyles: StyleSheet.create(
+      createRecord(TEXT_VARIANT_NAMES, (variant) => ({
+        ...getFontStyle(variant, textScale),
+        flexShrink: 1,
+      })),
+    ),
+    textColorStyles: StyleSheet.create(
+      createRecord(COLOR_NAMES, (name) => ({ color: palette[name] })),
+    ),
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 },
     }),

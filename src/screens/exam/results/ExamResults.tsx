@@ -7,6 +7,7 @@ import { formatCount, formatDuration, formatPercent } from '../../../core/format
 import { useContentIndex } from '../../../state/hooks';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
+import { Deferred } from '../../../ui/Deferred';
 import { ScoreHeader } from '../../../ui/indicators/ScoreHeader';
 import { StatsCard } from '../../../ui/indicators/StatsCard';
 import { ScreenFooter } from '../../../ui/layout/ScreenBars';
@@ -67,14 +68,16 @@ export function ExamResults({ attempt }: { attempt: ExamAttempt }): ReactNode {
             You left {formatCount(unansweredCount, 'question')} unanswered.
           </AppText>
         )}
-        <DomainScores questions={questions} />
-        <FormatScores questions={questions} />
-        <QuestionTimes questions={questions} />
-        <ChangedAnswers questions={questions} />
-        <TopicScores questions={questions} />
-        <AppText variant="caption" color="secondaryText" align="center">
-          The real exam reports a scaled score, so no percentage here is a pass or a fail.
-        </AppText>
+        <Deferred>
+          <DomainScores questions={questions} />
+          <FormatScores questions={questions} />
+          <QuestionTimes questions={questions} />
+          <ChangedAnswers questions={questions} />
+          <TopicScores questions={questions} />
+          <AppText variant="caption" color="secondaryText" align="center">
+            The real exam reports a scaled score, so no percentage here is a pass or a fail.
+          </AppText>
+        </Deferred>
       </ScreenBody>
       <ScreenFooter>
         <Button label="Review answers" onPress={openReview} />
