@@ -139,6 +139,15 @@ describe('a search', () => {
     expect(screen.getByRole('radio', { name: 'Glossary · 3' })).toBeChecked();
   });
 
+  test('has an empty field after "Clear search"', async () => {
+    await openReference();
+    await typeSearchQuery('yield');
+
+    await pressButton('Clear search');
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  });
+
   test('highlights the matched word', async () => {
     await openReference();
 

@@ -44,7 +44,7 @@ export function SearchField({ label, onSearch }: SearchFieldProps): ReactNode {
             icon="close-circle"
             label="Clear search"
             color="secondaryText"
-            onPress={() => onChange('')}
+            onPress={() => handleTextChange('')}
           />
         )
       }
