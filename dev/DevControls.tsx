@@ -43,7 +43,7 @@ function Control({
   );
 }
 
-function formatDayOffset(dayOffset: number): string {
+function formatSignedDays(dayOffset: number): string {
   return `${dayOffset > 0 ? '+' : ''}${dayOffset} d`;
 }
 
@@ -107,7 +107,7 @@ export function DevControls({
         {EXPIRY_DAY_OFFSETS.map((dayOffset) => (
           <Control
             key={dayOffset}
-            label={`now ${formatDayOffset(dayOffset)}`}
+            label={`now ${formatSignedDays(dayOffset)}`}
             onPress={() => setExpiry(toTimestamp(clock.getNowMs() + dayOffset * millisecondsInDay))}
           />
         ))}
@@ -117,7 +117,7 @@ export function DevControls({
         {CLOCK_DAY_OFFSETS.map((dayOffset) => (
           <Control
             key={dayOffset}
-            label={formatDayOffset(dayOffset)}
+            label={formatSignedDays(dayOffset)}
             onPress={() => setClock(clock.getNowMs() + dayOffset * millisecondsInDay)}
           />
         ))}

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { getProductKind, PRODUCT_IDS } from '../../src/adapters/purchases/productIds';
 import type { ProductKind, StoreEntitlement } from '../../src/core/entitlement/types';
+import { toTimestamp } from '../../src/core/time';
 import type { Clock } from '../../src/services/Clock';
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 import {
@@ -22,7 +23,7 @@ export const PURCHASE_OUTCOMES = [
   'paymentsDisabled',
 ] as const;
 
-export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
+type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
 
 export interface FakeStoreState {
   isOnline: boolean;
@@ -95,7 +96,7 @@ export function createFakePurchaseService({
       updateState({ ownsLifetime: true });
     } else {
       updateState({
-        monthlyExpiresAt: new Date(clock.getNowMs() + BILLING_PERIOD_MS).toISOString(),
+        monthlyExpiresAt: toTimestamp(clock.getNowMs() + BILLING_PERIOD_MS),
       });
     }
     if (getState().pendingKind === kind) {

@@ -1,6 +1,6 @@
 import type { TextScaleService } from '../../src/services/TextScaleService';
 
-export interface FakeTextScaleService extends TextScaleService {
+interface FakeTextScaleService extends TextScaleService {
   setTextScale: (textScale: number) => void;
 }
 

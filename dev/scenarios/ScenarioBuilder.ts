@@ -13,7 +13,7 @@ import { selectUserData } from '../../src/state/userData';
 /** The activity of a day starts this long before the time of day of `nowMs`. */
 const DAY_START_LEAD_MS = 6 * HOUR_MS;
 
-export interface ScenarioInput {
+interface ScenarioInput {
   contentIndex: ContentIndex;
   nowMs: number;
   seed: number;

@@ -26,8 +26,8 @@ function addPerfectPass(builder: ScenarioBuilder, isPremium: boolean): void {
 }
 
 function masterAllItems(builder: ScenarioBuilder, isPremium: boolean): void {
-  for (let passesLeft = MASTERED_BOX; passesLeft > 0; passesLeft -= 1) {
-    builder.startDay(-passesLeft * DAYS_BETWEEN_PASSES);
+  for (let remainingPassCount = MASTERED_BOX; remainingPassCount > 0; remainingPassCount -= 1) {
+    builder.startDay(-remainingPassCount * DAYS_BETWEEN_PASSES);
     addPerfectPass(builder, isPremium);
   }
 }

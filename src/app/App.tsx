@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import { createContentIndex } from '../core/content/contentIndex';
 import type { ContentPack } from '../core/content/types';
 import { DEFAULT_SETTINGS } from '../core/settings';
-import { NewerDataScreen } from '../screens/recovery/RecoveryScreens';
+import { NewerDataScreen } from '../screens/recovery/NewerDataScreen';
 import type { Services } from '../services/Services';
 import { createAppStore } from '../state/createAppStore';
 import { ContentIndexContext } from '../state/hooks';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { RenderErrorScreen } from '../screens/recovery/RecoveryScreens';
+import { RenderErrorScreen } from '../screens/recovery/RenderErrorScreen';
 import { StorageBanner } from '../screens/recovery/StorageBanner';
 import { useAppSelector } from '../state/hooks';
 import { selectSettings } from '../state/settings';

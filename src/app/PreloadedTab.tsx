@@ -4,7 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 const PRELOAD_DELAY_MS = 1000;
 
-/** Holds the render error of a hidden tab back until that tab is opened. */
+/** Rethrows the render `error` of a tab only once that tab is focused. */
 function DeferredError({ error }: FallbackProps): ReactNode {
   if (useIsFocused()) throw error;
   return null;

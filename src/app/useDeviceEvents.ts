@@ -5,7 +5,7 @@ import { selectIsExamClockRunning } from '../state/exam/examSelectors';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { connectServices, refreshTime } from '../state/lifecycle';
 
-/** Feeds store results, foreground changes and, during an exam, each second into the state. */
+/** Dispatches store results, foreground changes and, during an exam, one clock tick per second. */
 export function useDeviceEvents(): void {
   const dispatch = useAppDispatch();
   const isExamClockRunning = useAppSelector(selectIsExamClockRunning);

@@ -22,7 +22,7 @@ const backupSchema = z.object({
 });
 export type Backup = z.infer<typeof backupSchema>;
 
-export type BackupError =
+type BackupError =
   | { status: 'empty' | 'truncated' | 'foreign' | 'newerVersion' }
   | { status: 'invalidValue'; path: string };
 

@@ -7,7 +7,7 @@ import { addLocalDays, parseLocalDate, toLocalDate, type LocalDate } from './tim
 export const DAYS_PER_WEEK = 7;
 
 /** A calendar month, as `yyyy-MM`. */
-export type LocalMonth = string;
+type LocalMonth = string;
 
 /** Intl formatting is a native call on Hermes, which is too slow to repeat for each day of a month. */
 const MONTH_NAMES = [

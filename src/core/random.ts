@@ -20,7 +20,7 @@ export function drawSeed(random: RandomSource): number {
   return drawInteger(random, 0, MAX_SEED);
 }
 
-/** Draws, in random order, up to `count` of the `values` that satisfy `predicate`. It tests no more than it must. */
+/** Draws, in random order, up to `count` of the `values` that satisfy `predicate`, which is evaluated lazily. */
 export function drawSample<Value>(
   random: RandomSource,
   values: readonly Value[],

@@ -12,7 +12,7 @@ import { rootReducer } from './rootReducer';
 import { userDataReplaced } from './sharedActions';
 import type { AppDispatch, RootState, ThunkDependencies } from './types';
 
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** Creates the Redux store from the saved data. Returns null when a newer app version wrote that data. */
 export function createAppStore(dependencies: ThunkDependencies): AppStore | null {

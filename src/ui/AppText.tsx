@@ -8,7 +8,7 @@ import type { TextVariant } from './theme/tokens';
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function AppText({
@@ -35,5 +35,4 @@ export function AppText({
 
 const alignStyles = StyleSheet.create({
   center: { textAlign: 'center' },
-  right: { textAlign: 'right' },
 });

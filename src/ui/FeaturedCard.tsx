@@ -10,7 +10,7 @@ interface FeaturedCardProps {
   overline: string;
   title: string;
   description: string;
-  /** Decorative, so it gives its space to large text. */
+  /** Decorative, and omitted when the text is large. */
   icon?: IconName;
   /** Shown beside the text, or under the actions when the text is large. */
   indicator?: ReactNode;

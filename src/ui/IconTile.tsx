@@ -6,7 +6,7 @@ import type { Tone } from './theme/palettes';
 import { useAppTheme } from './theme/theme';
 import { RADIUS } from './theme/tokens';
 
-/** A decorative icon on a tinted square. It gives its space to the text when the text is large. */
+/** A decorative icon on a tinted square. Renders nothing when the text is large. */
 export function IconTile({ icon, tone = 'primary' }: { icon: IconName; tone?: Tone }): ReactNode {
   const { palette, hasLargeText } = useAppTheme();
   if (hasLargeText) return null;

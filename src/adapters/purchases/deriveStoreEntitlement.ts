@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Purchase, PurchaseIOS } from 'expo-iap';
 import { Platform } from 'react-native';
 import type { StoreEntitlement } from '../../core/entitlement/types';
+import { toTimestamp } from '../../core/time';
 import { PRODUCT_IDS } from './productIds';
 import type { StoreSnapshot } from './queryStoreSnapshot';
 
@@ -44,7 +45,7 @@ export function deriveStoreEntitlement(source: EntitlementSource, nowMs: number)
       premium: true,
       kind: 'monthly',
       hasSubscription,
-      expiresAt: new Date(expiryMs).toISOString(),
+      expiresAt: toTimestamp(expiryMs),
       isExpiryEstimated: Platform.OS === 'android',
     };
   }

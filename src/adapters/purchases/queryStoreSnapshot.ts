@@ -55,7 +55,7 @@ async function checkIsOnline(): Promise<boolean> {
   }
 }
 
-/** Resolves to false on failure: the purchase then ends by the slower two-absences rule. */
+/** Resolves to false on failure: access then ends once online results omit the purchase for 24 hours. */
 async function checkHasRevokedLifetime(): Promise<boolean> {
   try {
     const transaction = await latestTransactionIOS(PRODUCT_IDS.lifetime);

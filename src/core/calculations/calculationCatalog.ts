@@ -27,7 +27,7 @@ import type { CalculationProblem, CalculationType } from './types';
 
 const MAX_ATTEMPT_COUNT = 20;
 
-export interface CalculationDefinition {
+interface CalculationDefinition {
   title: string;
   /** The `MetricEntry.id` of the formula. */
   entryId: string;

@@ -1,4 +1,4 @@
-import { formatDollars, formatExact, formatFixed, formatPercent } from './formatting';
+import { formatDollars, formatExact, formatFixed, formatDecimalPercent } from './formatting';
 
 test('formatFixed rounds up a half whose binary representation is below it', () => {
   expect(formatFixed(1.005, 2)).toBe('1.01');
@@ -16,8 +16,8 @@ test('formatExact keeps the trailing zeros of an integer', () => {
   expect(formatExact(2500)).toBe('2,500');
 });
 
-test('formatPercent converts a fraction', () => {
-  expect(formatPercent(0.8125)).toBe('81.3%');
+test('formatDecimalPercent converts a fraction', () => {
+  expect(formatDecimalPercent(0.8125)).toBe('81.3%');
 });
 
 test('formatDollars groups thousands', () => {

@@ -1,11 +1,12 @@
-const SIGNIFICANT_DIGIT_COUNT = 12;
+import { removeFloatError } from '../removeFloatError';
+
 const MAX_EXACT_DECIMAL_COUNT = 6;
 const THOUSANDS_BOUNDARY_PATTERN = /\B(?=(\d{3})+$)/g;
 
 /** Rounds a half up, as on paper, also where binary representation error puts it just below. */
 function roundHalfUp(value: number, decimalCount: number): number {
   const scale = 10 ** decimalCount;
-  return Math.round(Number((value * scale).toPrecision(SIGNIFICANT_DIGIT_COUNT))) / scale;
+  return Math.round(removeFloatError(value * scale)) / scale;
 }
 
 export function formatFixed(value: number, decimalCount: number): string {
@@ -20,7 +21,7 @@ export function formatExact(value: number): string {
 }
 
 /** Formats `fraction` with one decimal: 0.125 is "12.5%". */
-export function formatPercent(fraction: number): string {
+export function formatDecimalPercent(fraction: number): string {
   return `${formatFixed(fraction * 100, 1)}%`;
 }
 

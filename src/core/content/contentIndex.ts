@@ -95,6 +95,15 @@ export function findItems(contentIndex: ContentIndex, itemIds: readonly string[]
     .filter((item) => item !== undefined);
 }
 
+export function findTerms(contentIndex: ContentIndex, termIds: string[]): TermItem[] {
+  return findItems(contentIndex, termIds).filter((item) => item.type === 'term');
+}
+
+/** Returns the case studies that belong to no exam form. */
+export function listPracticeCaseStudies({ caseStudies }: ContentPack): CaseStudy[] {
+  return caseStudies.filter(({ examFormId }) => examFormId === undefined);
+}
+
 export function findCaseStudy(
   contentIndex: ContentIndex,
   question: QuestionItem,

@@ -2,7 +2,7 @@ import { createRange } from '../collections';
 import { OPTION_COUNT, type Question } from './types';
 
 export const STORED_OPTION_ORDER = createRange(OPTION_COUNT);
-const OPTION_LETTERS = 'ABCD';
+export const OPTION_LETTERS = 'ABCD';
 
 export interface DisplayedOption {
   /** The index into `Question.options`. */

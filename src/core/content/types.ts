@@ -119,7 +119,7 @@ export interface CaseStudy {
   examFormId?: string;
 }
 
-export interface ExamForm {
+interface ExamForm {
   id: string;
   title: string;
 }

@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { toTimestamp } from '../time';
 import { FREE_ENTITLEMENT, type Entitlement, type StoreEntitlement } from './types';
 
-export const GRACE_PERIOD_DAYS = 7;
+const GRACE_PERIOD_DAYS = 7;
 
 const GRACE_PERIOD_MS = GRACE_PERIOD_DAYS * millisecondsInDay;
 const LIFETIME_ABSENCE_INTERVAL_MS = millisecondsInDay;
@@ -17,7 +18,7 @@ export function applyStoreEntitlement(
       ? mergeAuthoritativeResult(entitlement, storeEntitlement, nowMs)
       : mergePartialResult(entitlement, storeEntitlement);
   const lastVerifiedAt = storeEntitlement.isOnline
-    ? new Date(nowMs).toISOString()
+    ? toTimestamp(nowMs)
     : entitlement.lastVerifiedAt;
   return applyCurrentTime({ ...merged, lastVerifiedAt }, nowMs);
 }
@@ -33,7 +34,7 @@ export function applyCurrentTime(entitlement: Entitlement, nowMs: number): Entit
     return entitlement;
   }
 
-  const clockReadingAt = new Date(nowMs).toISOString();
+  const clockReadingAt = toTimestamp(nowMs);
   const rollbackMs = Math.max(0, Date.parse(lastClockReadingAt ?? clockReadingAt) - nowMs);
   const clockRollbackMs = entitlement.clockRollbackMs + rollbackMs;
   const premium = nowMs + clockRollbackMs < Date.parse(expiresAt) + GRACE_PERIOD_MS;
@@ -71,7 +72,7 @@ function mergeAuthoritativeResult(
   return {
     ...entitlement,
     hasSubscription: storeEntitlement.hasSubscription,
-    lifetimeAbsentSince: new Date(absentSinceMs).toISOString(),
+    lifetimeAbsentSince: toTimestamp(absentSinceMs),
   };
 }
 

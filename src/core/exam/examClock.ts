@@ -5,7 +5,7 @@ import type { ExamAttempt } from './types';
 
 const PACE_TOLERANCE_MS = 2 * MS_PER_EXAM_QUESTION;
 
-export interface ExamPace {
+interface ExamPace {
   status: 'ahead' | 'onPace' | 'behind';
   differenceMs: number;
 }

@@ -7,7 +7,7 @@ import type { AnswerResult } from '../progress/types';
 import type { ExamQuestion } from './types';
 
 /** An unanswered question counts in `totalCount` and earns no point. */
-export interface ExamScore {
+interface ExamScore {
   correctCount: number;
   totalCount: number;
 }

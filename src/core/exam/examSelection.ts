@@ -51,7 +51,10 @@ function drawShortExam(
 }
 
 /** Mixes the standalone questions, and ends with the case studies, each in its own order. */
-function orderForm({ contentIndex, random }: DraftContext, examFormId: string): QuestionItem[] {
+function orderFormQuestions(
+  { contentIndex, random }: DraftContext,
+  examFormId: string,
+): QuestionItem[] {
   const questions = listFormQuestions(contentIndex, examFormId);
   const standaloneQuestions = questions.filter(({ caseStudyId }) => caseStudyId === undefined);
   const caseQuestions = questions.filter(({ caseStudyId }) => caseStudyId !== undefined);
@@ -78,7 +81,7 @@ export function drawExamQuestions(context: DraftContext, request: ExamRequest): 
   if (!canAccessExam(request, context.isPremium)) return [];
   const questions =
     'examFormId' in request
-      ? orderForm(context, request.examFormId)
+      ? orderFormQuestions(context, request.examFormId)
       : drawShortExam(context, request.questionCount);
   return questions.map((question) => createExamQuestion(question, context.random));
 }

@@ -1,18 +1,13 @@
 import { extent } from 'simple-statistics';
 
 import { createRange } from '../collections';
+import { removeFloatError } from '../removeFloatError';
 
 const NICE_MULTIPLIERS = [1, 2, 5];
 const DOMAIN_PADDING_RATIO = 0.06;
-const SIGNIFICANT_DIGITS = 12;
 
 export type Interval = [start: number, end: number];
 export type Scale = (value: number) => number;
-
-/** Removes binary floating-point error: 0.30000000000000004 becomes 0.3. */
-function removeFloatError(value: number): number {
-  return Number(value.toPrecision(SIGNIFICANT_DIGITS));
-}
 
 export function createLinearScale(
   [domainStart, domainEnd]: Interval,
@@ -42,7 +37,7 @@ export function getNiceStep(minStep: number): number {
   return removeFloatError(multiplier * magnitude);
 }
 
-/** Returns the multiples of a nice step that lie in the domain: at most `maxStepCount` + 1. */
+/** Returns the multiples of a `getNiceStep` result that lie in the domain: at most `maxStepCount` + 1. */
 export function listNiceTicks([start, end]: Interval, maxStepCount: number): number[] {
   const step = getNiceStep((end - start) / maxStepCount);
   const firstMultiple = Math.ceil(removeFloatError(start / step));

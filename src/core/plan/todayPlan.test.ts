@@ -4,7 +4,7 @@ import { buildSessionAnswer, buildStudySession } from '../../../test/builders/st
 import { buildDraftContext } from '../../../test/builders/userData';
 import { DEFAULT_PACE } from '../session/pace';
 import { MINUTE_MS } from '../time';
-import { computeDailyGoal, computeTodayPlan, getRemainingMs, isFinalWeek } from './todayPlan';
+import { computeDailyGoal, computeTodayPlan, getRemainingGoalMs, isFinalWeek } from './todayPlan';
 
 const card = buildFlashcard();
 const completedPlan = buildStudySession([card], {
@@ -37,7 +37,7 @@ describe('the daily goal', () => {
   });
 
   test('leaves the minutes that were not studied yet', () => {
-    expect(getRemainingMs(buildGoal(10))).toBe(15 * MINUTE_MS);
+    expect(getRemainingGoalMs(buildGoal(10))).toBe(15 * MINUTE_MS);
   });
 });
 

@@ -29,7 +29,7 @@ export interface ReadyPlan {
   durationMs: number;
 }
 
-export type TodayPlan =
+type TodayPlan =
   | ReadyPlan
   | { status: 'inProgress'; session: Session }
   | { status: 'done' | 'caughtUp' | 'freeItemsUsed' | 'examDay' | 'examDatePassed' };
@@ -58,7 +58,7 @@ export function computeDailyGoal(
   };
 }
 
-export function getRemainingMs({ goalMs, studiedMs }: DailyGoal): number {
+export function getRemainingGoalMs({ goalMs, studiedMs }: DailyGoal): number {
   return Math.max(0, goalMs - studiedMs);
 }
 
@@ -85,7 +85,7 @@ export function computeTodayPlan(
   if (examDate === context.today) return { status: 'examDay' };
   if (goal.activeSession) return { status: 'inProgress', session: goal.activeSession };
 
-  const items = goal.isMet ? [] : listPlanItems(context, pace, getRemainingMs(goal));
+  const items = goal.isMet ? [] : listPlanItems(context, pace, getRemainingGoalMs(goal));
   if (items.length === 0) return getEmptyPlan(context);
   const reviewCount = items.filter(({ id }) => getItemProgress(context.progress, id)).length;
   return {

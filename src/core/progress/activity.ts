@@ -9,7 +9,7 @@ const TREND_WEEK_COUNT = 6;
 
 type ActivityByDate = Record<LocalDate, DailyActivity>;
 
-export interface WeekTotals extends AnswerTotals {
+interface WeekTotals extends AnswerTotals {
   weekStart: LocalDate;
 }
 

@@ -1,6 +1,6 @@
 import type { AnswerResult, AnswerTotals } from './types';
 
-export const EMPTY_TOTALS: AnswerTotals = { answerCount: 0, correctCount: 0, msTaken: 0 };
+const EMPTY_TOTALS: AnswerTotals = { answerCount: 0, correctCount: 0, msTaken: 0 };
 
 interface TimedAnswer {
   result: AnswerResult;

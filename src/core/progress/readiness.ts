@@ -33,7 +33,7 @@ export interface InsufficientAttempts {
   untriedDomainIds: DomainId[];
 }
 
-export type Readiness = ReadinessEstimate | InsufficientAttempts;
+type Readiness = ReadinessEstimate | InsufficientAttempts;
 
 interface FirstAttempt {
   domainId: DomainId;
@@ -60,7 +60,7 @@ function listLatestFirstAttempts(
 }
 
 function estimateScore(contentIndex: ContentIndex, attempts: FirstAttempt[]): ReadinessEstimate {
-  const terms = contentIndex.domains.map(({ id, weight }) => {
+  const domainEstimates = contentIndex.domains.map(({ id, weight }) => {
     const domainAttempts = filterByDomain(attempts, id);
     const correctCount = domainAttempts.filter(({ isCorrect }) => isCorrect).length;
     const sampleSize = domainAttempts.length + 2 * PSEUDO_COUNT;
@@ -70,8 +70,8 @@ function estimateScore(contentIndex: ContentIndex, attempts: FirstAttempt[]): Re
       variance: (weight ** 2 * accuracy * (1 - accuracy)) / sampleSize,
     };
   });
-  const score = sum(terms.map(({ mean }) => mean));
-  const margin = Z_SCORE * Math.sqrt(sum(terms.map(({ variance }) => variance)));
+  const score = sum(domainEstimates.map(({ mean }) => mean));
+  const margin = Z_SCORE * Math.sqrt(sum(domainEstimates.map(({ variance }) => variance)));
   return {
     status: 'estimated',
     attemptCount: attempts.length,

@@ -8,7 +8,7 @@ export interface SeenItem {
   itemProgress: ItemProgress;
 }
 
-/** Returns the answered items that the pack contains. Its cost follows the history, not the pack. */
+/** Returns the answered items that the pack contains. Linear in the size of `progress`. */
 export function listSeenItems(contentIndex: ContentIndex, progress: ProgressTable): SeenItem[] {
   const seenItems: SeenItem[] = [];
   for (const itemProgress of listItemProgress(progress)) {

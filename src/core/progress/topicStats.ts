@@ -39,7 +39,7 @@ export function computeTopicStats({
 
 /**
  * Returns the topics with the lowest accuracy, weakest first. Each accuracy is shrunk toward the
- * overall one, so that a few wrong answers do not outrank a long record of them.
+ * overall one, so that a few wrong answers do not outrank many wrong answers.
  */
 export function listWeakestTopics(topicStats: TopicStats[]): TopicStats[] {
   const overallAccuracy =

@@ -1,7 +1,7 @@
 import { getItemPrompt, isReferenceEntry, type ContentItem } from '../content/contentItem';
 import { tokenizeText } from './tokens';
 
-export interface ItemWords {
+interface ItemWords {
   /** The words of an entry's name, or of another item's prompt. */
   name: string[];
   aliases: string[][];

@@ -1,7 +1,7 @@
 import { shuffle } from 'simple-statistics';
 
 import { canAccess } from '../access';
-import { findItems } from '../content/contentIndex';
+import { findTerms } from '../content/contentIndex';
 import type { StudyContext } from '../studyContext';
 import { createMatchingRounds } from './matchingRounds';
 import type { DraftContext } from './sessionDrafts';
@@ -42,10 +42,10 @@ function redrawRounds(
   { contentIndex, random }: DraftContext,
   sessionItems: SessionItem[],
 ): MatchingRound[] {
-  const terms = findItems(
+  const terms = findTerms(
     contentIndex,
     sessionItems.map(({ itemId }) => itemId),
-  ).filter((item) => item.type === 'term');
+  );
   return createMatchingRounds(terms, terms.length, random);
 }
 

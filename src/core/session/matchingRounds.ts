@@ -30,8 +30,8 @@ function areSynonyms(first: GlossaryTerm, second: GlossaryTerm): boolean {
 }
 
 /**
- * Deals the first `termCount` of `candidates` into rounds. A term that has a synonym in every
- * round with room is replaced by the next candidate.
+ * Assigns the first `termCount` of `candidates` to rounds. A term that has a synonym in every
+ * round with free capacity is replaced by the next candidate.
  */
 export function createMatchingRounds(
   candidates: GlossaryTerm[],
@@ -42,7 +42,7 @@ export function createMatchingRounds(
     size,
     terms: [] as GlossaryTerm[],
   }));
-  // Terms with the most synonyms are dealt first, while the most rounds have room.
+  // Terms with the most synonyms are assigned first, while the most rounds have free capacity.
   const preferredTerms = sortBy(
     candidates.slice(0, termCount),
     ({ synonymIds = [] }) => -synonymIds.length,

@@ -16,7 +16,7 @@ import { createCalculationItem, createSessionItem, listRoundItems } from './sess
 import type { SessionDraft } from './types';
 
 export const QUICK_SESSION_LENGTH = 10;
-const SPARE_TERM_COUNT = 20;
+const FALLBACK_TERM_COUNT = 20;
 
 export interface DraftContext extends StudyContext {
   random: RandomSource;
@@ -64,9 +64,9 @@ export function createModeDraft(
 ): SessionDraft {
   const pool = listStudyPool(context, mode, domainFilter);
   if (mode === 'match') {
-    // The spare terms replace any that have a synonym in every round.
+    // The fallback terms replace any that have a synonym in every round.
     const rounds = createMatchingRounds(
-      orderForStudy(context, pool, length + SPARE_TERM_COUNT).filter(
+      orderForStudy(context, pool, length + FALLBACK_TERM_COUNT).filter(
         (item) => item.type === 'term',
       ),
       length,

@@ -6,12 +6,12 @@ import type { AnswerTotals } from '../progress/types';
 import { resolveSessionItem } from './sessionItems';
 import type { Session, SessionAnswer, SessionItem } from './types';
 
-export interface AnsweredItem extends SessionAnswer {
+interface AnsweredItem extends SessionAnswer {
   sessionItem: SessionItem;
   item: ContentItem;
 }
 
-export interface SessionSummary extends AnswerTotals {
+interface SessionSummary extends AnswerTotals {
   /** Null when no answered item counts toward mastery, as in a case study or a calculation set. */
   newlyMasteredCount: number | null;
   domainTotals: (AnswerTotals & { domain: Domain })[];
@@ -29,10 +29,7 @@ function listAnsweredItems(contentIndex: ContentIndex, session: Session): Answer
   });
 }
 
-function countNewlyMastered(
-  contentIndex: ContentIndex,
-  answeredItems: AnsweredItem[],
-): number | null {
+function countNewlyMastered(answeredItems: AnsweredItem[]): number | null {
   const practiceAnswers = answeredItems.filter(
     ({ item, sessionItem }) => !sessionItem.calculation && isPracticeItem(item),
   );
@@ -44,7 +41,7 @@ export function summarizeSession(contentIndex: ContentIndex, session: Session): 
   const answeredItems = listAnsweredItems(contentIndex, session);
   return {
     ...sumAnswers(session.answers),
-    newlyMasteredCount: countNewlyMastered(contentIndex, answeredItems),
+    newlyMasteredCount: countNewlyMastered(answeredItems),
     domainTotals: contentIndex.domains
       .map((domain) => ({
         domain,

@@ -47,7 +47,7 @@ export function ExamIntroScreen({ route }: ScreenProps<'ExamIntro'>): ReactNode 
   const contentIndex = useContentIndex();
   const activeExam = useAppSelector(selectActiveExam);
   const isRetake = useAppSelector((state) => selectIsRetake(state, getExamFormId(request)));
-  // The exam that this screen starts is not in its way while the transition runs.
+  // During the transition, the exam that this screen started must not be shown as unfinished.
   const [startedAttemptId, setStartedAttemptId] = useState<string>();
   const unfinishedExam = activeExam?.id === startedAttemptId ? undefined : activeExam;
   const questionCount = countExamQuestions(contentIndex, request);

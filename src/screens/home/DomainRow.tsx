@@ -5,6 +5,7 @@ import { formatPercent } from '../../core/format';
 import type { DomainStats } from '../../core/progress/stats';
 import { AppText } from '../../ui/AppText';
 import { IconTile } from '../../ui/IconTile';
+import { AccuracyText, describeAccuracy } from '../../ui/indicators/AccuracyText';
 import { RowFrame } from '../../ui/lists/RowFrame';
 import { Column, Row } from '../../ui/Stack';
 import { DOMAIN_ICONS } from '../../ui/theme/domainIcons';
@@ -15,26 +16,17 @@ import { useAppNavigation } from '../navigation';
 /** The width of the weight bar, as a percentage of the row, for a weight of 1. */
 const FULL_WEIGHT_WIDTH_PERCENT = 180;
 
-export function DomainRow({
-  stats: { domain, answerCount, correctCount },
-}: {
-  stats: DomainStats;
-}): ReactNode {
+export function DomainRow({ stats }: { stats: DomainStats }): ReactNode {
+  const { domain } = stats;
   const navigation = useAppNavigation();
   const { palette, hasLargeText } = useAppTheme();
   const weightText = `${formatPercent(domain.weight, 1)} of exam`;
-  const accuracyText = formatPercent(correctCount, answerCount);
-  const accuracy = (
-    <AppText variant="heading" color={answerCount === 0 ? 'secondaryText' : 'text'}>
-      {accuracyText}
-    </AppText>
-  );
   const WeightLayout = hasLargeText ? Column : Row;
   return (
     <RowFrame
-      label={`${domain.name}, ${weightText}, ${answerCount === 0 ? 'no answers yet' : `${accuracyText} accuracy`}`}
+      label={`${domain.name}, ${weightText}, ${describeAccuracy(stats)}`}
       leading={<IconTile icon={DOMAIN_ICONS[domain.id]} tone={domain.id} />}
-      trailing={accuracy}
+      trailing={<AccuracyText stats={stats} />}
       onPress={() => navigation.navigate('DomainDetail', { domainId: domain.id })}
     >
       <AppText variant="label">{domain.name}</AppText>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ContentIndex } from '../../core/content/contentIndex';
+import { listPracticeCaseStudies, type ContentIndex } from '../../core/content/contentIndex';
 import { formatCount } from '../../core/format';
 import { useContentIndex } from '../../state/hooks';
 import { AppText } from '../../ui/AppText';
@@ -19,9 +19,7 @@ interface Benefit {
 }
 
 function listBenefits({ pack, practiceItemsByMode }: ContentIndex): Benefit[] {
-  const practiceCaseCount = pack.caseStudies.filter(
-    ({ examFormId }) => examFormId === undefined,
-  ).length;
+  const practiceCaseCount = listPracticeCaseStudies(pack).length;
   return [
     {
       icon: 'format-list-checks',

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import type { Product } from '../../state/entitlement/purchaseThunks';
 import { AppText } from '../../ui/AppText';
-import { getOutlinedStyle } from '../../ui/controls/choice';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stack';
+import { getOutlinedStyle } from '../../ui/theme/outlinedStyle';
 import { useAppTheme } from '../../ui/theme/theme';
 import { SPACING } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';

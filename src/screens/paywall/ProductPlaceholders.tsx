@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PRODUCT_KINDS } from '../../core/entitlement/types';
-import { getOutlinedStyle } from '../../ui/controls/choice';
 import { Column } from '../../ui/Stack';
+import { getOutlinedStyle } from '../../ui/theme/outlinedStyle';
 import { useAppTheme } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
 

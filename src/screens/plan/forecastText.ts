@@ -8,7 +8,7 @@ import {
 import { MAX_DAILY_MINUTES } from '../../core/settings';
 import { MINUTE_MS } from '../../core/time';
 
-export interface ForecastText {
+interface ForecastText {
   /** What the current minutes cover. */
   summary: string;
   /** What would cover the whole bank, when the current minutes do not. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { formatPercent } from '../../core/format';
 import type { TopicStats } from '../../core/progress/topicStats';
 import { createTopicDraft } from '../../core/session/sessionDrafts';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
+import { AccuracyText, describeAccuracy } from '../../ui/indicators/AccuracyText';
 import { RowFrame } from '../../ui/lists/RowFrame';
 import { Row } from '../../ui/Stack';
 import { useAppNavigation } from '../navigation';
@@ -22,19 +22,16 @@ interface TopicRowProps {
 export function TopicRow({ stats, caption, leading, children }: TopicRowProps): ReactNode {
   const navigation = useAppNavigation();
   const startSession = useStartSession();
-  const { topic, isLocked, answerCount, correctCount } = stats;
+  const { topic, isLocked } = stats;
 
   function handlePress(): void {
     if (isLocked) navigation.navigate('Paywall', {});
     else startSession((context) => createTopicDraft(context, topic.code));
   }
 
-  const accuracyText = formatPercent(correctCount, answerCount);
   const accuracy = (
     <Row>
-      <AppText variant="heading" color={answerCount === 0 ? 'secondaryText' : 'text'}>
-        {accuracyText}
-      </AppText>
+      <AccuracyText stats={stats} />
       {isLocked ? (
         <Icon name="lock-outline" color="secondaryText" />
       ) : (
@@ -44,7 +41,7 @@ export function TopicRow({ stats, caption, leading, children }: TopicRowProps): 
   );
   return (
     <RowFrame
-      label={`Practice ${topic.title}, ${caption}, ${answerCount === 0 ? 'no answers yet' : `${accuracyText} accuracy`}`}
+      label={`Practice ${topic.title}, ${caption}, ${describeAccuracy(stats)}`}
       leading={leading}
       trailing={accuracy}
       isLocked={isLocked}

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { DrillItem } from '../../core/content/contentItem';
 import { AppText } from '../../ui/AppText';
-import { getOutlinedStyle } from '../../ui/controls/choice';
 import { Column } from '../../ui/Stack';
+import { getOutlinedStyle } from '../../ui/theme/outlinedStyle';
 import { useAppTheme } from '../../ui/theme/theme';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
 import { TopicBadge } from '../shared/ItemBadges';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { findItems, type ContentIndex } from '../../core/content/contentIndex';
+import { findTerms } from '../../core/content/contentIndex';
 import type { TermItem } from '../../core/content/contentItem';
 import type { MatchingRound } from '../../core/session/types';
 import { showToast } from '../../state/feedback';
@@ -20,10 +20,6 @@ interface MatchingBoardProps {
   caption: string;
 }
 
-function findTerms(contentIndex: ContentIndex, termIds: string[]): TermItem[] {
-  return findItems(contentIndex, termIds).filter((item) => item.type === 'term');
-}
-
 export function MatchingBoard({ round, matchedIds, caption }: MatchingBoardProps): ReactNode {
   const dispatch = useAppDispatch();
   const contentIndex = useContentIndex();
@@ -36,7 +32,7 @@ export function MatchingBoard({ round, matchedIds, caption }: MatchingBoardProps
   }
 
   function selectDefinition(definitionId: string): void {
-    // Pairing clears the selection, so only the hint needs the guard: a fast player is never blocked.
+    // Pairing clears the selection, so only the hint needs the guard: fast pairing is never blocked.
     const isNewTap = dispatch(acceptInput());
     if (!selectedTerm) {
       if (isNewTap) dispatch(showToast('info', 'Tap a term first'));

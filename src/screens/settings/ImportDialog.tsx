@@ -6,7 +6,7 @@ import { importBackup, type PickBackupResult } from '../../state/userData';
 import { Notice } from '../../ui/Notice';
 import { AppDialog } from '../../ui/overlays/AppDialog';
 
-const REFUSAL_CAUSES = {
+const IMPORT_ERROR_MESSAGES = {
   empty: 'The file is empty.',
   truncated: 'The file is cut short or damaged. Export or download it again.',
   foreign: 'The file is not a backup from this app. Choose the .json file that you exported.',
@@ -62,7 +62,7 @@ export function ImportDialog({
   return (
     <AppDialog
       title="Could not import"
-      message={`${REFUSAL_CAUSES[result.status]} Nothing was changed.`}
+      message={`${IMPORT_ERROR_MESSAGES[result.status]} Nothing was changed.`}
       dismissLabel="OK"
       onDismiss={onDismiss}
     >

@@ -6,7 +6,7 @@ import type { SearchIndex, SearchResult } from '../../core/search/searchIndex';
 /** Lets the screen's opening transition finish before indexing starts. */
 const FIRST_CHUNK_DELAY_MS = 300;
 
-interface Search<Item extends ContentItem> {
+interface SearchState<Item extends ContentItem> {
   query: string;
   setQuery: (query: string) => void;
   clearQuery: () => void;
@@ -15,7 +15,9 @@ interface Search<Item extends ContentItem> {
   results: SearchResult<Item>[];
 }
 
-export function useSearch<Item extends ContentItem>(searchIndex: SearchIndex<Item>): Search<Item> {
+export function useSearch<Item extends ContentItem>(
+  searchIndex: SearchIndex<Item>,
+): SearchState<Item> {
   const [query, setQuery] = useState('');
   const [fieldKey, setFieldKey] = useState(0);
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { sortBy } from '../../core/collections';
+import { listPracticeCaseStudies } from '../../core/content/contentIndex';
 import type { CaseStudy } from '../../core/content/types';
 import { formatCount } from '../../core/format';
 import { getItemProgress } from '../../core/progress/progressTable';
@@ -36,9 +37,7 @@ function CaseStudyRow({ caseStudy }: { caseStudy: CaseStudy }): ReactNode {
 }
 
 export function CaseStudiesScreen(): ReactNode {
-  const practiceCases = useContentIndex().pack.caseStudies.filter(
-    ({ examFormId }) => examFormId === undefined,
-  );
+  const practiceCases = listPracticeCaseStudies(useContentIndex().pack);
   return (
     <Page
       title="Case studies"

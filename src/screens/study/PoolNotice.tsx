@@ -6,7 +6,7 @@ import { getMinimumPoolSize, type StudyMode } from '../../core/selection/studyPo
 import { Notice } from '../../ui/Notice';
 import { STUDY_MODE_DETAILS } from '../shared/studyModes';
 
-interface Pool {
+interface PoolSummary {
   mode: StudyMode;
   domainFilter: DomainFilter;
   length: number;
@@ -20,7 +20,7 @@ function describePool({
   length,
   poolCount,
   accessibleCount,
-}: Pool): string | undefined {
+}: PoolSummary): string | undefined {
   const { itemNoun } = STUDY_MODE_DETAILS[mode];
   const minimumCount = getMinimumPoolSize(mode);
   if (mode === 'review' && poolCount === 0) {
@@ -38,7 +38,10 @@ function describePool({
 }
 
 /** Says, before Start, when the pool is too small for `length`. */
-export function PoolNotice({ onUnlock, ...pool }: Pool & { onUnlock: () => void }): ReactNode {
+export function PoolNotice({
+  onUnlock,
+  ...pool
+}: PoolSummary & { onUnlock: () => void }): ReactNode {
   const message = describePool(pool);
   if (message === undefined) return null;
   return (

@@ -6,7 +6,7 @@ import { storeEntitlementReceived } from './entitlementSlice';
 
 export type { Product, ProductsResult } from '../../services/PurchaseService';
 export type PurchaseStatus = PurchaseResult['status'];
-export type RestoreStatus = RestoreResult['status'];
+type RestoreStatus = RestoreResult['status'];
 
 /** The listener of `subscribeToEntitlement`, which delivers the result of every store call. */
 export function receiveStoreEntitlement(storeEntitlement: StoreEntitlement): AppThunk {

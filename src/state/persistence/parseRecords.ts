@@ -9,7 +9,7 @@ import { splitRecordKey, type RecordTexts } from './storageFormat';
 /** Each setting is a record of its own, so the schema of that collection accepts any subset. */
 const COLLECTION_SCHEMAS = { ...userDataSchema.shape, settings: z.partial(settingsSchema) };
 
-export interface ParsedRecords {
+interface ParsedRecords {
   userData: UserData;
   validRecords: RecordTexts;
 }
@@ -30,7 +30,7 @@ function parseCollection(schema: z.ZodMiniType<object>, entries: RecordEntry[]):
   return schema.parse(Object.fromEntries(validEntries));
 }
 
-/** Omits each invalid record, so that an invalid value costs only that value. */
+/** Omits each invalid entry of `records` and keeps the others. */
 export function parseRecords(records: RecordTexts): ParsedRecords {
   const jsonRecords = [...records]
     .map(([key, text]) => {

@@ -13,7 +13,7 @@ import {
 const REVISION_KEY = 'revision';
 const USER_DATA_KEY = 'userData';
 
-/** Checks the outline only, so that one invalid record does not discard the others. */
+/** Validates only the nesting, so that one invalid record does not discard the others. */
 const collectionsSchema = z.record(z.string(), z.record(z.string(), z.unknown()));
 
 /** Writes `revision` last, so that an interruption never labels old data as new. */

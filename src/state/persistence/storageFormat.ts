@@ -12,7 +12,7 @@ export const ENTITLEMENT_KEY = 'entitlement';
 export const metadataSchema = z.object({
   /** Increases with each batch. */
   revision: countSchema,
-  /** Reveals records that were lost silently. */
+  /** Detects records that the storage lost without an error. */
   recordCount: countSchema,
   /** The records that were deleted since the last snapshot, which recovery must not restore. */
   removedKeys: z.array(z.string()),

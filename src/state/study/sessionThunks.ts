@@ -11,7 +11,7 @@ import { sessionResumed, sessionStarted } from './studySlice';
 
 export type DraftFactory = (context: DraftContext) => SessionDraft;
 
-/** Brings the date and the access up to the current time, and returns the inputs of selection. */
+/** Updates the date and the entitlement from the clock, and returns the inputs of selection. */
 export function prepareDraftContext(): AppThunk<DraftContext> {
   return (dispatch, getState, { clock, contentIndex, random }) => {
     dispatch(clockRead(clock.getNowMs()));

@@ -25,7 +25,7 @@ export interface Table {
   rows: string[][];
 }
 
-export interface TableLayout {
+interface TableLayout {
   cellVariant: CellVariant;
   columnWidths: number[];
   columnGap: number;

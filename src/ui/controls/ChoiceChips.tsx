@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Row } from '../Stack';
+import { getOutlinedStyle } from '../theme/outlinedStyle';
 import { useAppTheme } from '../theme/theme';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../theme/tokens';
 import { Touchable } from '../Touchable';
-import { getOutlinedStyle, type ChoiceGroupProps } from './choice';
+import type { ChoiceGroupProps } from './choice';
 
 export function ChoiceChips<Value>({
   label,

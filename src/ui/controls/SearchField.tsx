@@ -5,9 +5,9 @@ import { Searchbar } from 'react-native-paper';
 import { MAX_QUERY_LENGTH } from '../../core/search/searchIndex';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { getOutlinedStyle } from '../theme/outlinedStyle';
 import { getFontStyle, useAppTheme } from '../theme/theme';
 import { FONT_FAMILIES, MIN_TARGET_SIZE } from '../theme/tokens';
-import { getOutlinedStyle } from './choice';
 
 interface SearchFieldProps {
   label: string;

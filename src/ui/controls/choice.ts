@@ -1,7 +1,4 @@
-import type { ViewStyle } from 'react-native';
-
-import type { Palette, Tone } from '../theme/palettes';
-import { RADIUS } from '../theme/tokens';
+import type { Tone } from '../theme/palettes';
 
 export interface Choice<Value> {
   value: Value;
@@ -16,14 +13,4 @@ export interface ChoiceGroupProps<Value> {
   choices: readonly Choice<Value>[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
-}
-
-/** Returns the outlined box of a selectable control, tinted when it has a `tone`. */
-export function getOutlinedStyle(palette: Palette, tone: Tone | undefined): ViewStyle {
-  return {
-    borderWidth: 1,
-    borderRadius: RADIUS.control,
-    borderColor: tone ? palette[tone] : palette.outline,
-    backgroundColor: tone ? palette[`${tone}Container`] : palette.surface,
-  };
 }

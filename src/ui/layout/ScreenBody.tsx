@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
 
 /** The share of the viewport that stays above content that scrolls into view. */
-const CONTEXT_SHARE = 0.65;
+const TARGET_OFFSET_RATIO = 0.65;
 
 const ScrollToContext = createContext<((offsetY: number) => void) | null>(null);
 
@@ -16,7 +16,7 @@ export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
   const isMotionReduced = useReducedMotion();
 
   function scrollToOffset(offsetY: number): void {
-    const y = Math.max(0, offsetY - viewportHeightRef.current * CONTEXT_SHARE);
+    const y = Math.max(0, offsetY - viewportHeightRef.current * TARGET_OFFSET_RATIO);
     scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 

@@ -13,7 +13,7 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the control, because the platform's switch is lower than 48 dp. */
+/** The whole row is the control, because the platform's switch is less than 48 dp high. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const { palette } = useAppTheme();
   const trackColor = { true: palette.primary, false: palette.secondaryText };

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../AppText';
-import { getOutlinedStyle } from '../controls/choice';
 import { Icon } from '../Icon';
 import { Column } from '../Stack';
+import { getOutlinedStyle } from '../theme/outlinedStyle';
 import { useAppTheme } from '../theme/theme';
 import { MIN_TARGET_SIZE, SPACING } from '../theme/tokens';
 import { Touchable } from '../Touchable';
@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     paddingHorizontal: 17,
   },
-  // Gives the check mark its room, so that the tiles do not move when one is matched.
+  // Offsets the width of the check mark, so that the tiles do not move when one is matched.
   matchedTerm: { paddingLeft: 6, paddingRight: 10 },
   definition: {
     minHeight: MIN_TARGET_SIZE,

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
-import { getOutlinedStyle } from '../controls/choice';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Column } from '../Stack';
+import { getOutlinedStyle } from '../theme/outlinedStyle';
 import { useAppTheme } from '../theme/theme';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../theme/tokens';
 import { Touchable } from '../Touchable';

@@ -17,11 +17,11 @@ import { useAppTheme } from '../theme/theme';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../theme/tokens';
 
 const GRADE_DISTANCE = 100;
-/** A flick counts as the distance that it would cover in this time. */
-const FLICK_SECONDS = 0.08;
+/** `velocityX` multiplied by this duration is added to the drag distance. */
+const VELOCITY_PROJECTION_SECONDS = 0.08;
 const EXIT_DISTANCE = 700;
 const EXIT_TIMING = { duration: 160 };
-const DEGREES_PER_POINT = 0.04;
+const ROTATION_DEGREES_PER_DP = 0.04;
 const GRADE_HINTS = {
   right: { label: 'Knew it', tone: 'success', direction: 1, alignItems: 'flex-start' },
   wrong: { label: 'Review again', tone: 'warning', direction: -1, alignItems: 'flex-end' },
@@ -70,7 +70,7 @@ export function SwipeCard({
   const dragStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: offsetX.get() },
-      { rotate: `${offsetX.get() * DEGREES_PER_POINT}deg` },
+      { rotate: `${offsetX.get() * ROTATION_DEGREES_PER_DP}deg` },
     ],
   }));
 
@@ -87,7 +87,7 @@ export function SwipeCard({
       offsetX.set(translationX);
     },
     onDeactivate: ({ translationX, translationY, velocityX, canceled }) => {
-      const projectedX = translationX + velocityX * FLICK_SECONDS;
+      const projectedX = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
       if (canceled || Math.abs(projectedX) < Math.max(GRADE_DISTANCE, Math.abs(translationY))) {
         offsetX.set(withSpring(0));
         return;

@@ -15,7 +15,7 @@ const LARGE_TEXT_SCALE = 1.4;
 const TEXT_VARIANT_NAMES = Object.keys(TEXT_VARIANTS) as TextVariant[];
 const COLOR_NAMES = Object.keys(LIGHT_PALETTE) as ColorName[];
 
-export interface AppTheme extends MD3Theme {
+interface AppTheme extends MD3Theme {
   palette: Palette;
   /** The system's text scale multiplied by the app's. */
   textScale: number;

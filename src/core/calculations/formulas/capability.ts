@@ -6,7 +6,7 @@ export interface CapabilityInputs {
   sigma: number;
 }
 
-export interface CapabilityIndices {
+interface CapabilityIndices {
   cp: number;
   cpu: number;
   cpl: number;

@@ -2,7 +2,7 @@ export const SUBGROUP_SIZES = [2, 3, 4, 5, 6, 10] as const;
 export type SubgroupSize = (typeof SUBGROUP_SIZES)[number];
 
 /** The keys are the symbols of the published tables, in which letter case is significant. */
-export interface ChartConstants {
+interface ChartConstants {
   A2: number;
   D3: number;
   D4: number;
@@ -40,7 +40,7 @@ export function calculateRChartLimits(
   return { lower: D3 * meanRange, upper: D4 * meanRange };
 }
 
-export interface AttributeLimits extends ControlLimits {
+interface AttributeLimits extends ControlLimits {
   sigma: number;
 }
 

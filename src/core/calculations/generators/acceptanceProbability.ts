@@ -1,6 +1,6 @@
 import { drawInteger, type RandomSource } from '../../random';
 import { drawElement } from '../draws';
-import { formatExact, formatPercent } from '../formatting';
+import { formatExact, formatDecimalPercent } from '../formatting';
 import { calculateAcceptanceProbability } from '../formulas/acceptanceProbability';
 import type { ProblemDraft } from '../problemDraft';
 
@@ -29,7 +29,7 @@ export function draftAcceptanceProbabilityProblem(random: RandomSource): Problem
   return {
     stem:
       `${organization} draws ${sampleSize} ${units} at random from each very large lot and accepts the lot only ` +
-      `if none is nonconforming. A lot is ${formatPercent(fractionNonconforming)} nonconforming. ` +
+      `if none is nonconforming. A lot is ${formatDecimalPercent(fractionNonconforming)} nonconforming. ` +
       'Using the binomial distribution, what is the probability that it is accepted?',
     answer: {
       value: probability,
@@ -59,7 +59,7 @@ export function draftAcceptanceProbabilityProblem(random: RandomSource): Problem
         rationale: 'This is the fraction nonconforming in the lot, not the chance of accepting it.',
       },
     ],
-    formatValue: formatPercent,
+    formatValue: formatDecimalPercent,
     explanation:
       'With an acceptance number of 0, every sampled unit must conform, so Pa is (1 − p) raised to the power n. A lot with nonconforming units can still pass.',
     solutionSteps: [
@@ -69,7 +69,7 @@ export function draftAcceptanceProbabilityProblem(random: RandomSource): Problem
       },
       {
         description: 'Raise it to the power of the sample size.',
-        equation: `Pa = ${formatExact(fractionConforming)}^${sampleSize} = ${formatPercent(probability)}`,
+        equation: `Pa = ${formatExact(fractionConforming)}^${sampleSize} = ${formatDecimalPercent(probability)}`,
       },
     ],
   };

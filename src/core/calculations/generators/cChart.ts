@@ -17,7 +17,7 @@ const SCENARIOS = [
   { organization: 'A home builder', defects: 'finish defects', units: 'apartments of one design' },
 ];
 
-function formatCount(value: number): string {
+function formatDefectCount(value: number): string {
   return formatFixed(value, 1);
 }
 
@@ -29,7 +29,7 @@ export function draftCChartProblem(random: RandomSource): ProblemDraft {
   const meanCount = drawInteger(random, 55, 140) / 5;
   const defectCountText = formatExact(meanCount * unitCount);
   const limits = calculateCChartLimits(meanCount);
-  const marginText = formatCount(3 * limits.sigma);
+  const marginText = formatDefectCount(3 * limits.sigma);
   const offsetCenter = (distance: number): number => meanCount + side.sign * distance;
 
   return {
@@ -67,7 +67,7 @@ export function draftCChartProblem(random: RandomSource): ProblemDraft {
           'This results from using c-bar itself as the standard deviation, without the square root.',
       },
     ],
-    formatValue: formatCount,
+    formatValue: formatDefectCount,
     explanation:
       'For counts of defects in units of constant size, the standard deviation is the square root of the average count, c-bar. The limits lie three standard deviations from c-bar.',
     solutionSteps: [
@@ -81,7 +81,7 @@ export function draftCChartProblem(random: RandomSource): ProblemDraft {
       },
       {
         description: side.stepDescription,
-        equation: `${side.abbreviation} = ${meanCount} ${side.operator} ${marginText} = ${formatCount(limits[side.name])}`,
+        equation: `${side.abbreviation} = ${meanCount} ${side.operator} ${marginText} = ${formatDefectCount(limits[side.name])}`,
       },
     ],
   };

@@ -12,7 +12,7 @@ const SCENARIOS = [
   { subject: 'The output of a power supply', unit: 'V', nominal: 12, resolution: 0.01 },
 ];
 
-export interface CapabilityStudy extends CapabilityInputs {
+interface CapabilityStudy extends CapabilityInputs {
   overallSigma: number;
   description: string;
 }

@@ -18,7 +18,7 @@ export const COST_CATEGORY_LABELS: Record<CostCategory, string> = {
   operating: 'an ordinary operating cost',
 };
 
-export interface CostScenario {
+interface CostScenario {
   organization: string;
   itemNames: Record<CostCategory, string>;
 }

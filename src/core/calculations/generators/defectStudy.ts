@@ -9,7 +9,7 @@ const SCENARIOS = [
   { organization: 'an automotive supplier', units: 'wiring harnesses' },
 ];
 
-export interface DefectStudy {
+interface DefectStudy {
   unitCount: number;
   opportunitiesPerUnit: number;
   defectCount: number;

@@ -1,6 +1,6 @@
 import type { ControlLimits } from '../formulas/controlLimits';
 
-export interface LimitSide {
+interface LimitSide {
   name: keyof ControlLimits;
   oppositeName: keyof ControlLimits;
   abbreviation: string;

@@ -1,6 +1,6 @@
 import { drawInteger, type RandomSource } from '../../random';
 import { drawElement } from '../draws';
-import { formatPercent } from '../formatting';
+import { formatDecimalPercent } from '../formatting';
 import { calculateOnTimeClosureRate } from '../formulas/programRates';
 import type { ProblemDraft } from '../problemDraft';
 import { AUDIT_PROGRAM_NAMES } from './auditProgramNames';
@@ -48,7 +48,7 @@ export function draftOnTimeClosureRateProblem(random: RandomSource): ProblemDraf
       },
       { value: 1 - rate, rationale: 'This is the share of due actions that missed their dates.' },
     ],
-    formatValue: formatPercent,
+    formatValue: formatDecimalPercent,
     explanation:
       'The on-time closure rate divides actions closed by their due dates by all actions that fell due. Overdue actions count against it; actions not yet due are left out.',
     solutionSteps: [
@@ -58,7 +58,7 @@ export function draftOnTimeClosureRateProblem(random: RandomSource): ProblemDraf
       },
       {
         description: 'Divide the on-time closures by that count.',
-        equation: `${onTimeCount} / ${dueCount} = ${formatPercent(rate)}`,
+        equation: `${onTimeCount} / ${dueCount} = ${formatDecimalPercent(rate)}`,
       },
     ],
   };

@@ -2,7 +2,7 @@ import { min, shuffle, sum } from 'simple-statistics';
 
 import { drawInteger, type RandomSource } from '../../random';
 import { drawDistinctIntegers, drawElement, getElement } from '../draws';
-import { formatPercent } from '../formatting';
+import { formatDecimalPercent } from '../formatting';
 import { calculateParetoShare, getLargestCounts } from '../formulas/pareto';
 import type { ProblemDraft } from '../problemDraft';
 
@@ -79,7 +79,7 @@ export function draftParetoProblem(random: RandomSource): ProblemDraft {
           'This assumes the 80/20 rule, which is a rule of thumb and not a result from these data.',
       },
     ],
-    formatValue: formatPercent,
+    formatValue: formatDecimalPercent,
     explanation:
       'A Pareto chart ranks categories from largest to smallest. The cumulative percentage at a bar is the sum of that bar and all before it, divided by the total.',
     solutionSteps: [
@@ -89,7 +89,7 @@ export function draftParetoProblem(random: RandomSource): ProblemDraft {
       },
       {
         description: `Divide the sum of the ${barCount} largest by the total.`,
-        equation: `(${largestCounts.join(' + ')}) / ${total} = ${formatPercent(share)}`,
+        equation: `(${largestCounts.join(' + ')}) / ${total} = ${formatDecimalPercent(share)}`,
       },
     ],
   };

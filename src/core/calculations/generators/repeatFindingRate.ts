@@ -1,6 +1,6 @@
 import { drawInteger, type RandomSource } from '../../random';
 import { drawElement } from '../draws';
-import { formatPercent } from '../formatting';
+import { formatDecimalPercent } from '../formatting';
 import { calculateRepeatFindingRate } from '../formulas/programRates';
 import type { ProblemDraft } from '../problemDraft';
 import { AUDIT_PROGRAM_NAMES } from './auditProgramNames';
@@ -51,7 +51,7 @@ export function draftRepeatFindingRateProblem(random: RandomSource): ProblemDraf
       },
       { value: 1 - rate, rationale: 'This is the share of findings raised for the first time.' },
     ],
-    formatValue: formatPercent,
+    formatValue: formatDecimalPercent,
     explanation:
       "The repeat finding rate is the share of a period's findings that repeat earlier ones, whatever their grade. A high rate suggests that corrective actions are not removing causes.",
     solutionSteps: [
@@ -65,7 +65,7 @@ export function draftRepeatFindingRateProblem(random: RandomSource): ProblemDraf
       },
       {
         description: 'Divide the repeats by the total.',
-        equation: `${repeatCount} / ${findingCount} = ${formatPercent(rate)}`,
+        equation: `${repeatCount} / ${findingCount} = ${formatDecimalPercent(rate)}`,
       },
     ],
   };

@@ -1,6 +1,6 @@
 export type ImprovableRating = 'occurrence' | 'detection';
 
-export interface RpnScenario {
+interface RpnScenario {
   failureMode: string;
   severity: number;
   /** For each rating, an action that improves that rating and no other. */

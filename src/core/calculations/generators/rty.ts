@@ -2,7 +2,7 @@ import { mean, min, sum } from 'simple-statistics';
 
 import { drawInteger, type RandomSource } from '../../random';
 import { drawDistinctIntegers, drawElement } from '../draws';
-import { formatFixed, formatPercent } from '../formatting';
+import { formatFixed, formatDecimalPercent } from '../formatting';
 import { calculateRolledThroughputYield } from '../formulas/rolledThroughputYield';
 import type { ProblemDraft } from '../problemDraft';
 
@@ -55,13 +55,13 @@ export function draftRtyProblem(random: RandomSource): ProblemDraft {
         rationale: 'This is the share of units that fail at least one step.',
       },
     ],
-    formatValue: formatPercent,
+    formatValue: formatDecimalPercent,
     explanation:
       'Rolled throughput yield is the chance of passing every step the first time, so the step yields multiply. It is never higher than the lowest step yield.',
     solutionSteps: [
       {
         description: 'Write the yields as decimals and multiply them.',
-        equation: `${stepYields.map((stepYield) => formatFixed(stepYield, 2)).join(' × ')} = ${formatPercent(rolledYield)}`,
+        equation: `${stepYields.map((stepYield) => formatFixed(stepYield, 2)).join(' × ')} = ${formatDecimalPercent(rolledYield)}`,
       },
     ],
   };

@@ -1,6 +1,6 @@
 import { drawInteger, type RandomSource } from '../../random';
 import { drawElement } from '../draws';
-import { formatPercent } from '../formatting';
+import { formatDecimalPercent } from '../formatting';
 import { calculateScheduleCompletionRate } from '../formulas/programRates';
 import type { ProblemDraft } from '../problemDraft';
 import { AUDIT_PROGRAM_NAMES } from './auditProgramNames';
@@ -48,7 +48,7 @@ export function draftScheduleCompletionRateProblem(random: RandomSource): Proble
       },
       { value: 1 - rate, rationale: 'This is the share of planned audits that were not done.' },
     ],
-    formatValue: formatPercent,
+    formatValue: formatDecimalPercent,
     explanation:
       'Schedule completion compares the planned audits that were done with all those planned. Unplanned audits are reported separately, because they do not cover the areas that were missed.',
     solutionSteps: [
@@ -58,7 +58,7 @@ export function draftScheduleCompletionRateProblem(random: RandomSource): Proble
       },
       {
         description: 'Divide by all the audits planned.',
-        equation: `${completedCount} / ${plannedCount} = ${formatPercent(rate)}`,
+        equation: `${completedCount} / ${plannedCount} = ${formatDecimalPercent(rate)}`,
       },
     ],
   };

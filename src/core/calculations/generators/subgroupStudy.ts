@@ -10,7 +10,7 @@ const SCENARIOS = [
   { activity: 'An aircraft paint shop charts coating thickness', unit: 'microns', nominal: 80 },
 ];
 
-export interface SubgroupStudy {
+interface SubgroupStudy {
   activity: string;
   unit: string;
   subgroupSize: SubgroupSize;

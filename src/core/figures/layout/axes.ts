@@ -4,7 +4,7 @@ import type { LabeledValue } from '../types';
 import { getMaxLabelWidth, LABEL_GAP, LABEL_HEIGHT } from './labelPlacement';
 import { createLabel, createSegment, type LineMark, type Mark } from './marks';
 import { LABEL_ROW_HEIGHT, type PlotArea } from './plotArea';
-import { createHorizontalLine } from './referenceLines';
+import { createHorizontalLine, createVerticalLine } from './referenceLines';
 
 const MAX_STEP_COUNT = 7;
 const TICK_LENGTH = 3;
@@ -35,10 +35,7 @@ export function createGridLines(area: PlotArea, yTicks: LabeledValue[]): LineMar
 }
 
 export function createVerticalGridLines(area: PlotArea, xTicks: LabeledValue[]): LineMark[] {
-  return xTicks.map(({ value }) => {
-    const x = area.scaleX(value);
-    return createSegment({ x, y: area.top }, { x, y: area.bottom }, 'grid');
-  });
+  return xTicks.map(({ value }) => createVerticalLine(area, value, 'grid'));
 }
 
 export function createBaseline({ left, right, bottom }: PlotArea): LineMark {

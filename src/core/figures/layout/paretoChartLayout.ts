@@ -59,7 +59,7 @@ function computeCategoryAxisLayout(area: PlotArea, categories: LabeledValue[]): 
   };
 }
 
-/** A value sits at the foot of its bar, clear of the cumulative line, or above a short bar. */
+/** A label is at the bottom of its bar, to avoid the cumulative line, or above a short bar. */
 function createLabeledBars(
   area: PlotArea,
   { categories, highlightedIndexes = [] }: ParetoChartFigure,

@@ -15,6 +15,11 @@ export function createHorizontalLine(area: PlotArea, value: number, style: LineS
   return createSegment({ x: area.left, y }, { x: area.right, y }, style);
 }
 
+export function createVerticalLine(area: PlotArea, value: number, style: LineStyle): LineMark {
+  const x = area.scaleX(value);
+  return createSegment({ x, y: area.top }, { x, y: area.bottom }, style);
+}
+
 /** Labels horizontal lines in the right margin. Labels of nearby lines move apart. */
 export function createRightLabels(area: PlotArea, lines: LabeledValue[]): LabelMark[] {
   const spans = lines.map(({ label, value }) => ({
@@ -42,9 +47,6 @@ export function createLabelRow(area: PlotArea, lines: LabeledValue[], y: number)
 
 /** Returns a dashed vertical line for each of `lines`, with its label above the plot area. */
 export function createVerticalLimits(area: PlotArea, lines: LabeledValue[]): Mark[] {
-  const lineMarks = lines.map(({ value }) => {
-    const x = area.scaleX(value);
-    return createSegment({ x, y: area.top }, { x, y: area.bottom }, 'limit');
-  });
+  const lineMarks = lines.map(({ value }) => createVerticalLine(area, value, 'limit'));
   return [...lineMarks, ...createLabelRow(area, lines, LABEL_HEIGHT / 2)];
 }

@@ -12,7 +12,7 @@ import { ScreenFooter } from '../../ui/layout/ScreenBars';
 import { ScreenBody } from '../../ui/layout/ScreenBody';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
 
-/** Offers the export too, because an error on Home would put Settings out of reach. */
+/** Offers the export too, because an error on Home would make Settings unreachable. */
 export function RenderErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   const dispatch = useAppDispatch();
   const runExclusively = useExclusiveAction();
@@ -40,20 +40,6 @@ export function RenderErrorScreen({ resetErrorBoundary }: FallbackProps): ReactN
           onPress={() => runExclusively(handleExport)}
         />
       </ScreenFooter>
-    </Screen>
-  );
-}
-
-export function NewerDataScreen(): ReactNode {
-  return (
-    <Screen>
-      <ScreenBody>
-        <EmptyState
-          illustration={<CardsIllustration icon="update" tone="warning" />}
-          title="Update the app to continue"
-          message="Your progress was saved by a newer version. It is untouched, and opens again after you update from your app store."
-        />
-      </ScreenBody>
     </Screen>
   );
 }
