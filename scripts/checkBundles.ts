@@ -1,7 +1,8 @@
 import { globSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { sum } from 'simple-statistics';
-import { findBundlePath, listModulePaths, PLATFORMS, PROJECT_DIRECTORY } from './exportedBundles';
+import { findBundlePath, listModulePaths, PLATFORMS } from './exportedBundles';
+import { PROJECT_DIRECTORY } from './projectDirectory';
 import { reportErrors } from './reportErrors';
 
 const BYTES_PER_MEGABYTE = 1_000_000;

@@ -5,12 +5,12 @@ import path from 'node:path';
 import { inspect, isDeepStrictEqual } from 'node:util';
 import plist, { type PlistObject } from '@expo/plist';
 import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
+import { PROJECT_DIRECTORY } from './projectDirectory';
 import { reportErrors } from './reportErrors';
 
 const { getMainApplicationMetaDataValue, getMainApplicationOrThrow, readAndroidManifestAsync } =
   AndroidConfig.Manifest;
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
 
 const ALLOWED_PERMISSIONS = [
@@ -29,7 +29,7 @@ const MAVEN_LIBRARY_PERMISSIONS = [
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE', // installreferrer
 ];
 
-interface Setting {
+interface NativeSetting {
   name: string;
   actual: unknown;
   expected: unknown;
@@ -72,7 +72,7 @@ async function listMergedPermissions(appManifest: AndroidManifest): Promise<stri
   return [...declaredNames].filter((name) => !blockedNames.includes(name)).toSorted();
 }
 
-async function readAndroidSettings(outputDirectory: string): Promise<Setting[]> {
+async function readAndroidSettings(outputDirectory: string): Promise<NativeSetting[]> {
   const manifest = await readAndroidManifestAsync(
     path.join(outputDirectory, 'android/app/src/main/AndroidManifest.xml'),
   );
@@ -113,7 +113,7 @@ function readPlist(outputDirectory: string, pattern: string): PlistObject {
   return plist.parse(readFileSync(path.join(outputDirectory, filePath), 'utf8')) as PlistObject;
 }
 
-function readIosSettings(outputDirectory: string): Setting[] {
+function readIosSettings(outputDirectory: string): NativeSetting[] {
   const entitlements = readPlist(outputDirectory, 'ios/*/*.entitlements');
   const expoPlist = readPlist(outputDirectory, 'ios/*/Supporting/Expo.plist');
   const privacy = readPlist(outputDirectory, 'ios/*/PrivacyInfo.xcprivacy');

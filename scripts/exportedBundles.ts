@@ -1,8 +1,10 @@
-import { globSync, readFileSync } from 'node:fs';
+import { globSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
+import { PROJECT_DIRECTORY } from './projectDirectory';
+import { readJsonFile } from './readJsonFile';
+
 export const PLATFORMS = ['ios', 'android'];
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
@@ -18,5 +20,5 @@ export function findBundlePath(platform: string): string {
 
 /** Returns the path of each module in a bundle, from the project root and with a leading slash. */
 export function listModulePaths(bundlePath: string): string[] {
-  return sourceMapSchema.parse(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'))).sources;
+  return sourceMapSchema.parse(readJsonFile(`${bundlePath}.map`)).sources;
 }

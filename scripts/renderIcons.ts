@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { getChromiumLaunchOptions } from './browser/chromiumLaunchOptions';
+import { PROJECT_DIRECTORY } from './projectDirectory';
 
-const ASSET_DIRECTORY = path.resolve(__dirname, '../assets');
+const ASSET_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets');
 
 interface Layer {
   /** A file in assets/source. */

@@ -1,9 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import type { ContentPack } from '../../src/core/content/types';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { readJsonFile } from '../readJsonFile';
 
-export const CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
+export const CONTENT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'content');
 
 export const COLLECTION_NAMES = [
   'flashcards',
@@ -13,11 +15,7 @@ export const COLLECTION_NAMES = [
   'metrics',
   'caseStudies',
 ] as const;
-export type CollectionName = (typeof COLLECTION_NAMES)[number];
-
-export function readJsonFile(filePath: string): unknown {
-  return JSON.parse(readFileSync(filePath, 'utf8'));
-}
+type CollectionName = (typeof COLLECTION_NAMES)[number];
 
 /**
  * Returns the paths, relative to CONTENT_DIRECTORY, of each `<collectionName>.json` file and of

@@ -9,7 +9,7 @@ import { writeFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import { OPTION_COUNT } from '../../src/core/content/types';
-import { readJsonFile } from './contentFiles';
+import { readJsonFile } from '../readJsonFile';
 
 const draftSchema = z.looseObject({
   id: z.string(),

@@ -3,7 +3,9 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { sortBy } from '../../src/core/collections';
-import { findBundlePath, listModulePaths, PLATFORMS, PROJECT_DIRECTORY } from '../exportedBundles';
+import { findBundlePath, listModulePaths, PLATFORMS } from '../exportedBundles';
+import { PROJECT_DIRECTORY } from '../projectDirectory';
+import { readJsonFile } from '../readJsonFile';
 
 export const LICENSES_PATH = path.join(PROJECT_DIRECTORY, 'src/screens/documents/licenses.json');
 
@@ -39,7 +41,7 @@ function unwrapParagraphs(text: string): string {
 function readPackageLicense(packageDirectory: string): PackageLicense {
   const directory = path.join(PROJECT_DIRECTORY, packageDirectory);
   const { name, license } = manifestSchema.parse(
-    JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8')),
+    readJsonFile(path.join(directory, 'package.json')),
   );
   const texts = readdirSync(directory)
     .filter((fileName) => /^licen[cs]e/i.test(fileName))

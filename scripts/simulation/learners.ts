@@ -15,7 +15,7 @@ export interface Learner {
   recordAnswer: (itemId: string, dayIndex: number, isCorrect: boolean) => void;
 }
 
-export function createExponentialLearner(): Learner {
+function createExponentialLearner(): Learner {
   const memories = new Map<string, { dayIndex: number; halfLifeDays: number }>();
 
   function getRecall(itemId: string, dayIndex: number): number {
@@ -40,7 +40,7 @@ export function createExponentialLearner(): Learner {
   };
 }
 
-export function createFsrsLearner(): Learner {
+function createFsrsLearner(): Learner {
   const model = FSRS6Model.create({
     config: { weights: [...FSRS6_DEFAULT_WEIGHTS], enableShortTerm: true, numRelearningSteps: 1 },
   });

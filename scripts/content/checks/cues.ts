@@ -5,7 +5,7 @@ import { hasAbsolute } from './words';
 const NEGATIVE_STEM_PATTERN =
   /\b(NOT|EXCEPT|LEAST)\b|\b([Ww]hich|[Ww]hat)\b[^.?]*\b(is not|are not|except|least)\b[^.?]*\?$/;
 
-export interface CueMeasurement {
+interface CueMeasurement {
   name: string;
   percent: number;
   limits: [minimum: number, maximum: number];

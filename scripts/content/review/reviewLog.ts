@@ -2,7 +2,8 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import type { CognitiveLevel, ContentPack } from '../../../src/core/content/types';
-import { CONTENT_DIRECTORY, readJsonFile } from '../contentFiles';
+import { readJsonFile } from '../../readJsonFile';
+import { CONTENT_DIRECTORY } from '../contentFiles';
 import {
   getSubjectHash,
   listReviewSubjects,

@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 
+import { OPTION_LETTERS } from '../../../src/core/content/displayedOptions';
 import type { ContentPack, Question } from '../../../src/core/content/types';
 
 export const REVIEW_PASSES = ['blind-answer', 'options-only', 'fact-check'] as const;
 export type ReviewPass = (typeof REVIEW_PASSES)[number];
 
-const OPTION_LETTERS = 'ABCD';
 const FACT_CHECK_ANSWER = 'correct';
 
 /** One item as a reviewer sees it in one pass. */

@@ -1,0 +1,5 @@
+import { readFileSync } from 'node:fs';
+
+export function readJsonFile(filePath: string): unknown {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
+}
