@@ -71,8 +71,3 @@ export async function submitExam() {
 export function readExamAttempt({ readSavedData }: RenderedApp): ExamAttempt {
   return Object.values(readSavedData().examAttempts)[0];
 }
-
-/** Moves the device clock by `offsetMs`, without a timer tick or a lifecycle event. */
-export function shiftClock({ services: { clock } }: RenderedApp, offsetMs: number) {
-  clock.setNowMs(clock.getNowMs() + offsetMs);
-}

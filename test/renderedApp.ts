@@ -11,12 +11,15 @@ export function readLastSession({ readSavedData }: RenderedApp) {
 }
 
 /** Moves the app to the background, and back to the foreground `durationMs` later. */
-export async function suspendApp(
-  { services: { clock, lifecycle } }: RenderedApp,
-  durationMs: number,
-) {
+export async function suspendApp(app: RenderedApp, durationMs: number) {
+  const { lifecycle } = app.services;
   await act(() => lifecycle.setForeground(false));
-  clock.setNowMs(clock.getNowMs() + durationMs);
+  shiftClock(app, durationMs);
   await act(() => lifecycle.setForeground(true));
   await advanceTime(0);
+}
+
+/** Moves the device clock by `offsetMs`, without a timer tick or a lifecycle event. */
+export function shiftClock({ services: { clock } }: RenderedApp, offsetMs: number) {
+  clock.setNowMs(clock.getNowMs() + offsetMs);
 }

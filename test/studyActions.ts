@@ -1,25 +1,24 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import type { TestInstance } from 'test-renderer';
 
-import { sortBy } from '../src/core/collections';
 import type { GlossaryTerm } from '../src/core/content/types';
+import { readMatchingBoard } from './screenQueries';
 import { advanceTime, pressButton, pressRadio, pressTab, TAP_INTERVAL_MS } from './userActions';
 
 /** Longer than the exit animation of a swiped card. */
 const SWIPE_ANIMATION_MS = 500;
 
-/** Presses a button exactly `delayMs` from now. `pressButton` adds the duration of a real press. */
-export async function pressButtonAfter(delayMs: number, name: string | RegExp) {
-  await advanceTime(delayMs);
-  await fireEvent.press(screen.getByRole('button', { name }));
-}
-
 export async function openSetupSheet(modeTitle: string) {
   await pressTab('Study');
   await pressButton(new RegExp(`^${modeTitle},`));
+}
+
+/** Starts a session from the Study tab. `choices` names the domain and length options to select. */
+export async function startModeSession(modeTitle: string, ...choices: string[]) {
+  await openSetupSheet(modeTitle);
+  for (const choice of choices) await pressRadio(choice);
+  await pressButton(/^Start/);
 }
 
 export async function openBrowseList(modeTitle: string) {
@@ -68,11 +67,6 @@ export async function answerQuestions(questionCount: number, optionPattern: RegE
   }
 }
 
-/** Returns the accessible names of the options on screen, in display order. */
-export function listOptionLabels(): string[] {
-  return listButtonLabels(/^[A-D]\. /);
-}
-
 /** Selects `term`, then the definition of `definedTerm`. */
 export async function pairTerm(term: GlossaryTerm, definedTerm = term) {
   await pressRadio(term.term);
@@ -87,27 +81,8 @@ export async function completeRound(terms: GlossaryTerm[]) {
   }
 }
 
-/** Returns the accessible names of the tiles on screen, in display order. */
-export function readMatchingBoard() {
-  return {
-    termLabels: within(screen.getByLabelText('Terms')).getAllByRole('radio').map(getLabel),
-    definitionLabels: within(screen.getByLabelText('Definitions'))
-      .getAllByRole('button')
-      .map(getLabel),
-  };
-}
-
-/** Returns the accessible names of the buttons that match `namePattern`, in display order. */
-export function listButtonLabels(namePattern: RegExp): string[] {
-  const buttons = screen.queryAllByRole('button', { name: namePattern });
-  return sortBy(buttons, getTopOffset).map(getLabel);
-}
-
-/** FlashList recycles its cells, so only their `top` style gives their display order. */
-function getTopOffset({ props, parent }: TestInstance): number {
-  return (StyleSheet.flatten(props.style)?.top ?? 0) + (parent ? getTopOffset(parent) : 0);
-}
-
-function getLabel({ props }: TestInstance): string {
-  return props['aria-label'] ?? props.accessibilityLabel;
+export async function resetProgress() {
+  await pressTab('Settings');
+  await pressButton('Reset progress');
+  await pressButton('Delete my progress');
 }

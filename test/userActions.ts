@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 /** Longer than the double-tap interval. */
 export const TAP_INTERVAL_MS = 300;
@@ -18,6 +18,12 @@ export async function pressButton(name: string | RegExp) {
   await pressByRole('button', name);
 }
 
+/** Presses a button exactly `delayMs` from now. `pressButton` adds the duration of a real press. */
+export async function pressButtonAfter(delayMs: number, name: string | RegExp) {
+  await advanceTime(delayMs);
+  await fireEvent.press(screen.getByRole('button', { name }));
+}
+
 export async function pressRadio(name: string | RegExp) {
   await pressByRole('radio', name);
 }
@@ -32,12 +38,4 @@ export async function pressTab(name: string) {
 
 export async function typeSearchQuery(query: string) {
   await user.paste(screen.getByRole('searchbox'), query);
-}
-
-/** Starts a session from the Study tab. `choices` names the domain and length options to select. */
-export async function startModeSession(modeTitle: string, ...choices: string[]) {
-  await pressTab('Study');
-  await pressButton(new RegExp(`^${modeTitle},`));
-  for (const choice of choices) await pressRadio(choice);
-  await pressButton(/^Start/);
 }

@@ -1,18 +1,10 @@
 import { PRODUCT_IDS } from '../../src/adapters/purchases/productIds';
-import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 import { getTimeMs, getTimestamp } from '../../test/purchases/buildStoreEntitlement';
 import { createFakePurchaseService, type FakeStoreState } from './createFakePurchaseService';
+import { createMemoryStorage } from './createMemoryStorage';
 
 function setUpFakeStore(state: Partial<FakeStoreState> = {}) {
-  const values = new Map<string, string>();
-  const storage: KeyValueStorage = {
-    getString: (key) => values.get(key),
-    set: (key, value) => values.set(key, value),
-    remove: (key) => values.delete(key),
-    getAllKeys: () => [...values.keys()],
-    clearAll: () => values.clear(),
-  };
-  const options = { clock: { getNowMs: () => getTimeMs(0) }, storage };
+  const options = { clock: { getNowMs: () => getTimeMs(0) }, storage: createMemoryStorage() };
   const service = createFakePurchaseService(options);
   service.updateState(state);
   return { service, options };

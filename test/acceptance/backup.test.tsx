@@ -6,8 +6,8 @@ import { buildFlashcard, buildMany } from '../builders/content';
 import { buildItemProgress } from '../builders/userData';
 import { renderApp } from '../renderApp';
 import { readAllValues, readValues } from '../storage/storageValues';
-import { gradeCard } from '../studyActions';
-import { pressButton, pressTab, startModeSession } from '../userActions';
+import { gradeCard, startModeSession } from '../studyActions';
+import { pressButton, pressTab } from '../userActions';
 
 const EXISTING_DATA = { progress: [buildItemProgress('card9')] };
 

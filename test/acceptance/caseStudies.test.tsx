@@ -4,7 +4,8 @@ import { buildCaseStudy, buildMany, buildQuestion } from '../builders/content';
 import { FORM_FIELDS } from '../builders/exam';
 import { renderRunningExam } from '../examActions';
 import { renderApp } from '../renderApp';
-import { answerQuestions, listButtonLabels } from '../studyActions';
+import { listButtonLabels } from '../screenQueries';
+import { answerQuestions } from '../studyActions';
 import { pressButton, pressRadio, pressTab } from '../userActions';
 
 const freeCase = buildCaseStudy({ title: 'Free case' });

@@ -4,8 +4,9 @@ import { DOMAIN_IDS } from '../../src/core/content/types';
 import { buildFlashcard } from '../builders/content';
 import { createTestServices } from '../createTestServices';
 import { renderApp } from '../renderApp';
-import { gradeCard, listButtonLabels } from '../studyActions';
-import { pressButton, startModeSession } from '../userActions';
+import { listButtonLabels } from '../screenQueries';
+import { gradeCard, startModeSession } from '../studyActions';
+import { pressButton } from '../userActions';
 
 describe('Home on a fresh install, offline', () => {
   async function launchOffline() {

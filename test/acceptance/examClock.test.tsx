@@ -8,9 +8,8 @@ import {
   EXAM_TIME_LIMIT_MS,
   openExamResults,
   renderRunningExam,
-  shiftClock,
 } from '../examActions';
-import { suspendApp } from '../renderedApp';
+import { shiftClock, suspendApp } from '../renderedApp';
 import { advanceTime, pressButton, pressRadio } from '../userActions';
 
 const content = { questions: buildMany(4, buildQuestion), terms: [buildTerm()] };

@@ -8,8 +8,8 @@ import {
   readExamAttempt,
   renderRunningExam,
 } from '../examActions';
-import { listButtonLabels, pressButtonAfter } from '../studyActions';
-import { pressButton, pressRadio, TAP_INTERVAL_MS } from '../userActions';
+import { listButtonLabels } from '../screenQueries';
+import { pressButton, pressButtonAfter, pressRadio, TAP_INTERVAL_MS } from '../userActions';
 
 const questions = buildMany(3, buildQuestion);
 

@@ -6,8 +6,9 @@ import { buildItemProgress } from '../builders/userData';
 import { startMockExam, submitExam } from '../examActions';
 import { renderApp } from '../renderApp';
 import { readLastSession } from '../renderedApp';
-import { listButtonLabels, openBrowseList, openProgressList } from '../studyActions';
-import { pressButton, pressRadio, pressTab, startModeSession } from '../userActions';
+import { listButtonLabels } from '../screenQueries';
+import { openBrowseList, openProgressList, startModeSession } from '../studyActions';
+import { pressButton, pressRadio, pressTab } from '../userActions';
 
 const practiceQuestion = buildQuestion();
 const formQuestion = buildQuestion(FORM_FIELDS);

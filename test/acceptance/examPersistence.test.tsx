@@ -10,16 +10,10 @@ import {
   submitExam,
 } from '../examActions';
 import { renderApp } from '../renderApp';
-import { gradeCard } from '../studyActions';
-import { pressButton, pressRadio, pressTab, startModeSession } from '../userActions';
+import { gradeCard, resetProgress, startModeSession } from '../studyActions';
+import { pressButton, pressRadio, pressTab } from '../userActions';
 
 const questions = buildMany(3, buildQuestion);
-
-async function resetProgress() {
-  await pressTab('Settings');
-  await pressButton('Reset progress');
-  await pressButton('Delete my progress');
-}
 
 test('an exam continues from Home after a kill, as it was left', async () => {
   const { relaunchApp } = await renderRunningExam({ questions });

@@ -12,8 +12,14 @@ import {
   submitExam,
 } from '../examActions';
 import { renderApp } from '../renderApp';
-import { listButtonLabels, listOptionLabels, pressButtonAfter } from '../studyActions';
-import { pressButton, pressRadio, pressTab, TAP_INTERVAL_MS } from '../userActions';
+import { listButtonLabels, listOptionLabels } from '../screenQueries';
+import {
+  pressButton,
+  pressButtonAfter,
+  pressRadio,
+  pressTab,
+  TAP_INTERVAL_MS,
+} from '../userActions';
 
 const caseStudy = buildCaseStudy();
 const questions = [

@@ -4,8 +4,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { buildFlashcard, buildMany } from '../builders/content';
 import { renderApp } from '../renderApp';
 import { readLastSession } from '../renderedApp';
-import { dragCard } from '../studyActions';
-import { pressButton, startModeSession } from '../userActions';
+import { dragCard, startModeSession } from '../studyActions';
+import { pressButton } from '../userActions';
 
 const card = buildFlashcard({
   domainId: 'D2',

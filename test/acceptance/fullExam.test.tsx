@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../../src/core/time';
 import { buildFullForm } from '../builders/exam';
-import { answerExamQuestions, continueExam, shiftClock, startMockExam } from '../examActions';
+import { answerExamQuestions, continueExam, startMockExam } from '../examActions';
 import { renderApp } from '../renderApp';
-import { suspendApp } from '../renderedApp';
+import { shiftClock, suspendApp } from '../renderedApp';
 import { advanceTime, pressButton, pressRadio, pressTab } from '../userActions';
 
 test('a full form starts with 165 questions and 318 minutes', async () => {

@@ -6,8 +6,9 @@ import { buildBookmarks } from '../builders/studySession';
 import { getItemRowLabel } from '../getItemRowLabel';
 import { renderApp } from '../renderApp';
 import { readLastSession } from '../renderedApp';
-import { gradeCard, listButtonLabels, openProgressList } from '../studyActions';
-import { pressButton, pressTab, startModeSession } from '../userActions';
+import { listButtonLabels } from '../screenQueries';
+import { gradeCard, openProgressList, startModeSession } from '../studyActions';
+import { pressButton, pressTab } from '../userActions';
 
 const ITEM_ROW_PATTERN = /^(Front of|Stem of|Statement of|Metric) /;
 const card = buildFlashcard();

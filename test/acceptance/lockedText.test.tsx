@@ -12,14 +12,9 @@ import { buildBookmarks } from '../builders/studySession';
 import { getItemRowLabel } from '../getItemRowLabel';
 import { endSubscription, renderSubscriberApp } from '../purchases/subscription';
 import { renderApp } from '../renderApp';
-import { listButtonLabels, openBrowseList, openProgressList } from '../studyActions';
-import {
-  pressButton,
-  pressRadio,
-  pressTab,
-  startModeSession,
-  typeSearchQuery,
-} from '../userActions';
+import { listButtonLabels } from '../screenQueries';
+import { openBrowseList, openProgressList, startModeSession } from '../studyActions';
+import { pressButton, pressRadio, pressTab, typeSearchQuery } from '../userActions';
 
 /** The value of every field that a free user must not read. */
 const LOCKED_TEXT = 'Confidential';

@@ -4,8 +4,9 @@ import { DOMAIN_IDS } from '../../src/core/content/types';
 import { buildMany, buildTerm } from '../builders/content';
 import { renderApp } from '../renderApp';
 import { readLastSession } from '../renderedApp';
-import { completeRound, pairTerm, readMatchingBoard, resumeSession } from '../studyActions';
-import { pressButton, startModeSession } from '../userActions';
+import { readMatchingBoard } from '../screenQueries';
+import { completeRound, pairTerm, resumeSession, startModeSession } from '../studyActions';
+import { pressButton } from '../userActions';
 
 const fiveTerms = buildMany(5, buildTerm);
 const [firstTerm, secondTerm, thirdTerm] = fiveTerms;

@@ -10,7 +10,8 @@ import { renderSubscriberApp, SUBSCRIPTION_EXPIRY_MS } from '../purchases/subscr
 import { getItemRowLabel } from '../getItemRowLabel';
 import { renderApp } from '../renderApp';
 import { suspendApp } from '../renderedApp';
-import { listButtonLabels, openBrowseList } from '../studyActions';
+import { listButtonLabels } from '../screenQueries';
+import { openBrowseList, resetProgress } from '../studyActions';
 import { pressButton, pressTab } from '../userActions';
 
 const card = buildFlashcard({ front: 'Paid card', isPreview: false });
@@ -123,7 +124,7 @@ describe('an expired monthly subscription', () => {
 });
 
 describe('a confirmed progress reset', () => {
-  async function resetProgress() {
+  async function renderAppAfterReset() {
     const app = await renderApp({
       content,
       isPremium: true,
@@ -133,14 +134,12 @@ describe('a confirmed progress reset', () => {
         bookmarks: buildBookmarks([card]),
       },
     });
-    await pressTab('Settings');
-    await pressButton('Reset progress');
-    await pressButton('Delete my progress');
+    await resetProgress();
     return app;
   }
 
   test('returns Progress to its empty state', async () => {
-    await resetProgress();
+    await renderAppAfterReset();
 
     await pressTab('Progress');
 
@@ -148,7 +147,7 @@ describe('a confirmed progress reset', () => {
   });
 
   test('deletes the saved progress, sessions and bookmarks', async () => {
-    const { readSavedData } = await resetProgress();
+    const { readSavedData } = await renderAppAfterReset();
 
     expect(readSavedData()).toEqual(
       expect.objectContaining({ progress: {}, sessions: {}, bookmarks: {} }),
@@ -156,7 +155,7 @@ describe('a confirmed progress reset', () => {
   });
 
   test('keeps premium active', async () => {
-    await resetProgress();
+    await renderAppAfterReset();
 
     expect(
       screen.getByRole('heading', { name: 'Your access: Premium, lifetime' }),

@@ -10,15 +10,9 @@ import {
   SUBSCRIPTION_EXPIRY_MS,
 } from '../purchases/subscription';
 import { readLastSession } from '../renderedApp';
-import {
-  gradeCard,
-  gradeCards,
-  listButtonLabels,
-  pairTerm,
-  readMatchingBoard,
-  resumeSession,
-} from '../studyActions';
-import { pressButton, startModeSession } from '../userActions';
+import { listButtonLabels, readMatchingBoard } from '../screenQueries';
+import { gradeCard, gradeCards, pairTerm, resumeSession, startModeSession } from '../studyActions';
+import { pressButton } from '../userActions';
 
 const [firstPaidCard, secondPaidCard] = buildMany(2, buildFlashcard, { isPreview: false });
 const freeCard = buildFlashcard();

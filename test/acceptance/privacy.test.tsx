@@ -8,8 +8,8 @@ import {
   buildTerm,
 } from '../builders/content';
 import { renderApp } from '../renderApp';
-import { answerQuestions, completeRound, gradeCard } from '../studyActions';
-import { pressButton, pressTab, startModeSession, typeSearchQuery } from '../userActions';
+import { answerQuestions, completeRound, gradeCard, startModeSession } from '../studyActions';
+import { pressButton, pressTab, typeSearchQuery } from '../userActions';
 
 const NETWORK_API_NAMES = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 

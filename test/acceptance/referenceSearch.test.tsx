@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { contentPack } from '../../content/contentPack';
 import { FONT_FAMILIES } from '../../src/ui/theme/tokens';
 import { renderApp } from '../renderApp';
-import { listButtonLabels } from '../studyActions';
+import { listButtonLabels } from '../screenQueries';
 import { pressButton, pressTab, typeSearchQuery } from '../userActions';
 
 /** The name of a row has a comma after the name of its entry. No other button has a comma. */

@@ -3,14 +3,14 @@ import { buildFlashcard, buildMany } from '../builders/content';
 import { createTestServices } from '../createTestServices';
 import { renderApp } from '../renderApp';
 import { suspendApp } from '../renderedApp';
-import { gradeCards } from '../studyActions';
+import { gradeCards, resetProgress } from '../studyActions';
 import { pressButton, pressRadio, pressTab } from '../userActions';
 
 const TODAY_REMINDER = new Date('2027-03-01T07:30');
 const TOMORROW_REMINDER = new Date('2027-03-02T07:30');
 
 /** Launches the app at 07:00, with a plan of three cards, a reminder at 07:30 and an exam on March 4. */
-async function renderAtSeven() {
+async function renderAppBeforeReminder() {
   const services = createTestServices();
   services.clock.setNowMs(new Date('2027-03-01T07:00').getTime());
   services.reminders.state.permission = 'granted';
@@ -34,7 +34,7 @@ async function answerPlanItems(itemCount: number) {
 }
 
 test('schedules each day before the exam, and none after it', async () => {
-  const { reminders } = await renderAtSeven();
+  const { reminders } = await renderAppBeforeReminder();
 
   expect(reminders.state.scheduledTimes).toEqual([
     TODAY_REMINDER,
@@ -44,7 +44,7 @@ test('schedules each day before the exam, and none after it', async () => {
 });
 
 test("finishing the plan before the reminder cancels only that day's", async () => {
-  const { reminders } = await renderAtSeven();
+  const { reminders } = await renderAppBeforeReminder();
 
   await answerPlanItems(3);
 
@@ -52,7 +52,7 @@ test("finishing the plan before the reminder cancels only that day's", async () 
 });
 
 test('a relaunch does not restore the reminder of a finished day', async () => {
-  const { app, reminders } = await renderAtSeven();
+  const { app, reminders } = await renderAppBeforeReminder();
   await answerPlanItems(3);
 
   await app.relaunchApp();
@@ -61,19 +61,17 @@ test('a relaunch does not restore the reminder of a finished day', async () => {
 });
 
 test('a progress reset restores the reminder of a finished day', async () => {
-  const { reminders } = await renderAtSeven();
+  const { reminders } = await renderAppBeforeReminder();
   await answerPlanItems(3);
   await pressButton('Home');
 
-  await pressTab('Settings');
-  await pressButton('Reset progress');
-  await pressButton('Delete my progress');
+  await resetProgress();
 
   expect(reminders.state.scheduledTimes[0]).toEqual(TODAY_REMINDER);
 });
 
 test('an answer that does not finish the plan does not reschedule', async () => {
-  const { reminders } = await renderAtSeven();
+  const { reminders } = await renderAppBeforeReminder();
   reminders.replaceReminders.mockClear();
 
   await answerPlanItems(2);
@@ -82,7 +80,7 @@ test('an answer that does not finish the plan does not reschedule', async () => 
 });
 
 test('a new reminder time reschedules', async () => {
-  const { reminders } = await renderAtSeven();
+  const { reminders } = await renderAppBeforeReminder();
 
   await pressTab('Settings');
   await pressButton(/^Reminder time/);
@@ -93,7 +91,7 @@ test('a new reminder time reschedules', async () => {
 });
 
 test('a new exam date reschedules', async () => {
-  const { reminders } = await renderAtSeven();
+  const { reminders } = await renderAppBeforeReminder();
 
   await pressButton(/^5 min a day/);
   await pressButton(/^Exam date,/);
@@ -103,7 +101,7 @@ test('a new exam date reschedules', async () => {
 });
 
 test('returning to the app after the exam schedules nothing', async () => {
-  const { app, reminders } = await renderAtSeven();
+  const { app, reminders } = await renderAppBeforeReminder();
 
   await suspendApp(app, 4 * 24 * HOUR_MS);
 

@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { buildDrill, buildFlashcard, buildMany, buildQuestion } from '../builders/content';
 import { renderApp } from '../renderApp';
 import { readLastSession } from '../renderedApp';
-import { gradeCard, pressButtonAfter } from '../studyActions';
-import { pressButton, startModeSession, TAP_INTERVAL_MS } from '../userActions';
+import { gradeCard, startModeSession } from '../studyActions';
+import { pressButton, pressButtonAfter, TAP_INTERVAL_MS } from '../userActions';
 
 /** `secondName` is the button that takes the position of `firstName` after the first tap. */
-async function doubleTap(firstName: string | RegExp, secondName = firstName) {
+async function doubleTapButton(firstName: string | RegExp, secondName = firstName) {
   await pressButtonAfter(TAP_INTERVAL_MS, firstName);
   await pressButtonAfter(80, secondName);
 }
@@ -28,7 +28,7 @@ describe('two taps 80 ms apart', () => {
   test('on an option count one answer', async () => {
     const app = await startSession('Practice questions', 3);
 
-    await doubleTap(/Key/);
+    await doubleTapButton(/Key/);
 
     expect(readLastSession(app).answers).toHaveLength(1);
   });
@@ -37,7 +37,7 @@ describe('two taps 80 ms apart', () => {
     await startSession('Practice questions', 3);
     await pressButton(/Key/);
 
-    await doubleTap('Next', /Key/);
+    await doubleTapButton('Next', /Key/);
 
     expect(screen.getByRole('progressbar', { name: '2 of 3' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Key/ })).toBeEnabled();
@@ -47,7 +47,7 @@ describe('two taps 80 ms apart', () => {
     const app = await startSession('True or false', 3);
     await pressButton('True');
 
-    await doubleTap('Next', 'True');
+    await doubleTapButton('Next', 'True');
 
     expect(readLastSession(app).answers).toHaveLength(1);
   });
@@ -55,7 +55,7 @@ describe('two taps 80 ms apart', () => {
   test('on "True" do not skip the explanation', async () => {
     await startSession('True or false', 3);
 
-    await doubleTap('True', 'Next');
+    await doubleTapButton('True', 'Next');
 
     expect(screen.getByText(/^Explanation of/)).toBeOnTheScreen();
   });
@@ -64,7 +64,7 @@ describe('two taps 80 ms apart', () => {
     await startSession('Flashcards', 3);
     await pressButton('Show answer');
 
-    await doubleTap('Knew it', 'Show answer');
+    await doubleTapButton('Knew it', 'Show answer');
 
     expect(screen.getByRole('button', { name: /^Card front/ })).toBeOnTheScreen();
   });
@@ -73,7 +73,7 @@ describe('two taps 80 ms apart', () => {
     await startSession('Flashcards', 1);
     await pressButton('Show answer');
 
-    await doubleTap('Knew it', 'Home');
+    await doubleTapButton('Knew it', 'Home');
 
     expect(screen.getByRole('heading', { name: 'Session complete' })).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe('two taps 80 ms apart', () => {
   test('on "Show answer" do not grade the card', async () => {
     const app = await startSession('Flashcards', 3);
 
-    await doubleTap('Show answer', 'Knew it');
+    await doubleTapButton('Show answer', 'Knew it');
 
     expect(readLastSession(app).answers).toEqual([]);
   });
@@ -89,7 +89,7 @@ describe('two taps 80 ms apart', () => {
   test('on "Tap to flip" do not report a problem', async () => {
     const { services } = await startSession('Flashcards', 1);
 
-    await doubleTap('Tap to flip', 'Report a problem');
+    await doubleTapButton('Tap to flip', 'Report a problem');
 
     expect(services.share.shareText).not.toHaveBeenCalled();
   });
@@ -98,7 +98,7 @@ describe('two taps 80 ms apart', () => {
     const { readSavedData } = await startSession('Flashcards', 1);
     await gradeCard('Knew it');
 
-    await doubleTap('Undo last', 'Add bookmark');
+    await doubleTapButton('Undo last', 'Add bookmark');
 
     expect(readSavedData().bookmarks).toEqual({});
   });
@@ -106,7 +106,7 @@ describe('two taps 80 ms apart', () => {
   test('on "Quick session" do not answer the first item', async () => {
     const app = await renderApp({ content: { questions: [buildQuestion()] } });
 
-    await doubleTap(/^Quick session/, /Key/);
+    await doubleTapButton(/^Quick session/, /Key/);
 
     expect(readLastSession(app).answers).toEqual([]);
   });

@@ -5,17 +5,16 @@ import { buildDrill, buildFlashcard, buildMany, buildQuestion } from '../builder
 import { buildResumableData, buildStudySession } from '../builders/studySession';
 import { renderApp } from '../renderApp';
 import { readLastSession, suspendApp } from '../renderedApp';
+import { listButtonLabels, listOptionLabels } from '../screenQueries';
 import {
   answerQuestions,
   gradeCard,
   gradeCards,
-  listButtonLabels,
-  listOptionLabels,
   openProgressList,
-  pressButtonAfter,
   resumeSession,
+  startModeSession,
 } from '../studyActions';
-import { advanceTime, pressButton, startModeSession } from '../userActions';
+import { advanceTime, pressButton, pressButtonAfter } from '../userActions';
 
 describe('a relaunch halfway through a 10-item session', () => {
   async function relaunchHalfway() {

@@ -9,8 +9,8 @@ import { createTestServices } from '../createTestServices';
 import { renderApp } from '../renderApp';
 import { injectWriteFailures } from '../storage/injectWriteFailures';
 import { readAllValues } from '../storage/storageValues';
-import { gradeCard } from '../studyActions';
-import { pressButton, pressTab, startModeSession } from '../userActions';
+import { gradeCard, startModeSession } from '../studyActions';
+import { pressButton, pressTab } from '../userActions';
 
 async function startCardSession() {
   const app = await renderApp({ content: { flashcards: buildMany(2, buildFlashcard) } });

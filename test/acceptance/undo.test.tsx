@@ -9,8 +9,14 @@ import {
 } from '../builders/studySession';
 import { renderApp } from '../renderApp';
 import { readLastSession } from '../renderedApp';
-import { gradeCard, gradeCards, openProgressList, resumeSession } from '../studyActions';
-import { pressButton, startModeSession } from '../userActions';
+import {
+  gradeCard,
+  gradeCards,
+  openProgressList,
+  resumeSession,
+  startModeSession,
+} from '../studyActions';
+import { pressButton } from '../userActions';
 
 describe('undoing, on Summary, a wrong grade of card 10 of 10 from box 3', () => {
   const flashcards = buildMany(10, buildFlashcard);

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 
-export interface FailureSchedule {
+interface FailureSchedule {
   /** The number of writes that succeed before the first failure. */
   successCount?: number;
   /** With the default, the storage ends up as it does when the process is killed at that write. */

@@ -1,5 +1,5 @@
 /** A reference model of flashcard study. It imports nothing from the app. */
-export interface StudyModel {
+interface StudyModel {
   /** Every answer that counts, oldest first. */
   answers: ModelAnswer[];
   /** The unanswered cards of the current session, in order. */

@@ -8,13 +8,17 @@ import {
 import { applyStoreEntitlement } from './entitlement';
 import { FREE_ENTITLEMENT, type Entitlement, type StoreEntitlement } from './types';
 
-function applyOnDay(entitlement: Entitlement, result: StoreEntitlement, day: number): Entitlement {
+function applyResultOnDay(
+  entitlement: Entitlement,
+  result: StoreEntitlement,
+  day: number,
+): Entitlement {
   return applyStoreEntitlement(entitlement, result, getTimeMs(day));
 }
 
 describe('a free user', () => {
   test('gains lifetime access', () => {
-    expect(applyOnDay(FREE_ENTITLEMENT, buildLifetimeResult(), 0)).toMatchObject({
+    expect(applyResultOnDay(FREE_ENTITLEMENT, buildLifetimeResult(), 0)).toMatchObject({
       premium: true,
       kind: 'lifetime',
       expiresAt: null,
@@ -22,7 +26,7 @@ describe('a free user', () => {
   });
 
   test('gains monthly access with the reported expiry', () => {
-    expect(applyOnDay(FREE_ENTITLEMENT, buildMonthlyResult(30), 0)).toMatchObject({
+    expect(applyResultOnDay(FREE_ENTITLEMENT, buildMonthlyResult(30), 0)).toMatchObject({
       premium: true,
       kind: 'monthly',
       expiresAt: getTimestamp(30),
@@ -32,26 +36,28 @@ describe('a free user', () => {
   test('gains access from an offline result', () => {
     const result = buildMonthlyResult(30, { isOnline: false });
 
-    expect(applyOnDay(FREE_ENTITLEMENT, result, 0).premium).toBe(true);
+    expect(applyResultOnDay(FREE_ENTITLEMENT, result, 0).premium).toBe(true);
   });
 });
 
 describe('a monthly entitlement that expires on day 30', () => {
-  const monthly = applyOnDay(FREE_ENTITLEMENT, buildMonthlyResult(30), 0);
+  const monthly = applyResultOnDay(FREE_ENTITLEMENT, buildMonthlyResult(30), 0);
 
   test('ends without grace when an online result omits it', () => {
-    expect(applyOnDay(monthly, buildEmptyResult(), 31)).toMatchObject({
+    expect(applyResultOnDay(monthly, buildEmptyResult(), 31)).toMatchObject({
       premium: false,
       kind: null,
     });
   });
 
   test('is unchanged when an offline result omits it', () => {
-    expect(applyOnDay(monthly, buildEmptyResult({ isOnline: false }), 0)).toEqual(monthly);
+    expect(applyResultOnDay(monthly, buildEmptyResult({ isOnline: false }), 0)).toEqual(monthly);
   });
 
   test('is unchanged when an incomplete result omits it', () => {
-    expect(applyOnDay(monthly, buildEmptyResult({ coversAllProducts: false }), 0)).toEqual(monthly);
+    expect(applyResultOnDay(monthly, buildEmptyResult({ coversAllProducts: false }), 0)).toEqual(
+      monthly,
+    );
   });
 
   test.each([
@@ -66,23 +72,25 @@ describe('a monthly entitlement that expires on day 30', () => {
       30,
     ],
   ])('%s', (_title, result, expectedExpiryDay) => {
-    expect(applyOnDay(monthly, result, 10).expiresAt).toBe(getTimestamp(expectedExpiryDay));
+    expect(applyResultOnDay(monthly, result, 10).expiresAt).toBe(getTimestamp(expectedExpiryDay));
   });
 
   test('records the time of an online result', () => {
-    expect(applyOnDay(monthly, buildMonthlyResult(30), 5).lastVerifiedAt).toBe(getTimestamp(5));
+    expect(applyResultOnDay(monthly, buildMonthlyResult(30), 5).lastVerifiedAt).toBe(
+      getTimestamp(5),
+    );
   });
 
   test('does not record the time of an offline result', () => {
     const result = buildMonthlyResult(30, { isOnline: false });
 
-    expect(applyOnDay(monthly, result, 5).lastVerifiedAt).toBe(getTimestamp(0));
+    expect(applyResultOnDay(monthly, result, 5).lastVerifiedAt).toBe(getTimestamp(0));
   });
 
   test('keeps hasSubscription after a lifetime purchase event', () => {
     const event = buildLifetimeResult({ coversAllProducts: false });
 
-    expect(applyOnDay(monthly, event, 5)).toMatchObject({
+    expect(applyResultOnDay(monthly, event, 5)).toMatchObject({
       kind: 'lifetime',
       hasSubscription: true,
     });
@@ -90,28 +98,32 @@ describe('a monthly entitlement that expires on day 30', () => {
 });
 
 describe('a lifetime entitlement', () => {
-  const lifetime = applyOnDay(FREE_ENTITLEMENT, buildLifetimeResult(), 0);
+  const lifetime = applyResultOnDay(FREE_ENTITLEMENT, buildLifetimeResult(), 0);
 
   test('outranks a monthly purchase event', () => {
     const event = buildMonthlyResult(30, { coversAllProducts: false });
 
-    expect(applyOnDay(lifetime, event, 1).kind).toBe('lifetime');
+    expect(applyResultOnDay(lifetime, event, 1).kind).toBe('lifetime');
   });
 
   test('loses hasSubscription when an online result omits the subscription', () => {
-    const subscribed = applyOnDay(lifetime, buildLifetimeResult({ hasSubscription: true }), 1);
+    const subscribed = applyResultOnDay(
+      lifetime,
+      buildLifetimeResult({ hasSubscription: true }),
+      1,
+    );
 
-    expect(applyOnDay(subscribed, buildLifetimeResult(), 2).hasSubscription).toBe(false);
+    expect(applyResultOnDay(subscribed, buildLifetimeResult(), 2).hasSubscription).toBe(false);
   });
 
   test('ends at once when it is revoked', () => {
-    expect(applyOnDay(lifetime, buildEmptyResult({ isLifetimeRevoked: true }), 1).premium).toBe(
-      false,
-    );
+    expect(
+      applyResultOnDay(lifetime, buildEmptyResult({ isLifetimeRevoked: true }), 1).premium,
+    ).toBe(false);
   });
 
   describe('that was absent online on day 10', () => {
-    const absentOnce = applyOnDay(lifetime, buildEmptyResult(), 10);
+    const absentOnce = applyResultOnDay(lifetime, buildEmptyResult(), 10);
 
     test('remains after a second absence within 24 hours', () => {
       expect(applyStoreEntitlement(absentOnce, buildEmptyResult(), getTimeMs(11) - 1).premium).toBe(
@@ -120,36 +132,38 @@ describe('a lifetime entitlement', () => {
     });
 
     test('ends after a second absence 24 hours later', () => {
-      expect(applyOnDay(absentOnce, buildEmptyResult(), 11).premium).toBe(false);
+      expect(applyResultOnDay(absentOnce, buildEmptyResult(), 11).premium).toBe(false);
     });
 
     test('measures the 24 hours from the first absence', () => {
-      const absentTwice = applyOnDay(absentOnce, buildEmptyResult(), 10.5);
+      const absentTwice = applyResultOnDay(absentOnce, buildEmptyResult(), 10.5);
 
-      expect(applyOnDay(absentTwice, buildEmptyResult(), 11).premium).toBe(false);
+      expect(applyResultOnDay(absentTwice, buildEmptyResult(), 11).premium).toBe(false);
     });
 
     test('does not count an offline absence', () => {
-      expect(applyOnDay(absentOnce, buildEmptyResult({ isOnline: false }), 20).premium).toBe(true);
+      expect(applyResultOnDay(absentOnce, buildEmptyResult({ isOnline: false }), 20).premium).toBe(
+        true,
+      );
     });
 
     test('discards the absence when the store lists the purchase again', () => {
-      const confirmed = applyOnDay(absentOnce, buildLifetimeResult(), 11);
+      const confirmed = applyResultOnDay(absentOnce, buildLifetimeResult(), 11);
 
-      expect(applyOnDay(confirmed, buildEmptyResult(), 20).premium).toBe(true);
+      expect(applyResultOnDay(confirmed, buildEmptyResult(), 20).premium).toBe(true);
     });
 
     test('falls back to an active subscription when it ends', () => {
-      expect(applyOnDay(absentOnce, buildMonthlyResult(30), 11)).toMatchObject({
+      expect(applyResultOnDay(absentOnce, buildMonthlyResult(30), 11)).toMatchObject({
         premium: true,
         kind: 'monthly',
       });
     });
 
     test('restarts the 24 hours when the clock moves back', () => {
-      const afterRollback = applyOnDay(absentOnce, buildEmptyResult(), 2);
+      const afterRollback = applyResultOnDay(absentOnce, buildEmptyResult(), 2);
 
-      expect(applyOnDay(afterRollback, buildEmptyResult(), 3).premium).toBe(false);
+      expect(applyResultOnDay(afterRollback, buildEmptyResult(), 3).premium).toBe(false);
     });
   });
 });

@@ -19,7 +19,7 @@ function buildDueMiss(record, dayCount = 1) {
 }
 
 /** Returns the items of a plan whose budget is the time of `cardCount` flashcards. */
-function planCards(context, cardCount: number) {
+function listPlannedCards(context, cardCount: number) {
   return listPlanItems(context, DEFAULT_PACE, cardCount * DEFAULT_PACE.card);
 }
 
@@ -34,7 +34,7 @@ test('orders due misses, then unseen items, then other due items', () => {
     buildDueMiss(missed),
   ]);
 
-  expect(listIds(planCards(context, 3))).toEqual(listIds([missed, unseen, due]));
+  expect(listIds(listPlannedCards(context, 3))).toEqual(listIds([missed, unseen, due]));
 });
 
 test('prefers a due item that was missed once and then corrected to an unseen item', () => {
@@ -43,26 +43,29 @@ test('prefers a due item that was missed once and then corrected to an unseen it
     { ...buildDueProgress(corrected), seen: 2, correct: 1 },
   ]);
 
-  expect(listIds(planCards(context, 1))).toEqual([corrected.id]);
+  expect(listIds(listPlannedCards(context, 1))).toEqual([corrected.id]);
 });
 
 test('omits an item that is not due', () => {
   const card = buildFlashcard();
 
   expect(
-    planCards(buildDraftContext({ flashcards: [card] }, [buildItemProgress(card.id)]), 5),
+    listPlannedCards(buildDraftContext({ flashcards: [card] }, [buildItemProgress(card.id)]), 5),
   ).toEqual([]);
 });
 
 test('omits a locked item', () => {
   const context = buildDraftContext({ flashcards: [buildFlashcard({ isPreview: false })] });
 
-  expect(planCards(context, 5)).toEqual([]);
+  expect(listPlannedCards(context, 5)).toEqual([]);
 });
 
 test('draws on the domains in proportion to their weights', () => {
   const flashcards = DOMAIN_IDS.flatMap((domainId) => buildMany(50, buildFlashcard, { domainId }));
-  const items = planCards(buildDraftContext({ flashcards }, flashcards.map(buildDueProgress)), 100);
+  const items = listPlannedCards(
+    buildDraftContext({ flashcards }, flashcards.map(buildDueProgress)),
+    100,
+  );
 
   expect(DOMAIN_IDS.map((id) => filterByDomain(items, id).length)).toEqual([25, 30, 20, 15, 10]);
 });
@@ -76,7 +79,7 @@ test('halves the share of a domain that is half mastered', () => {
   ]);
 
   // 0.30 × 0.5 equals 0.15 × 1.
-  expect(filterByDomain(planCards(context, 20), 'D2')).toHaveLength(10);
+  expect(filterByDomain(listPlannedCards(context, 20), 'D2')).toHaveLength(10);
 });
 
 test('reaches a new topic although due misses could fill the day', () => {
@@ -87,7 +90,7 @@ test('reaches a new topic although due misses could fill the day', () => {
     missedCards.map((card) => buildDueMiss(card)),
   );
 
-  expect(listIds(planCards(context, 10))).toContain(newTopicCard.id);
+  expect(listIds(listPlannedCards(context, 10))).toContain(newTopicCard.id);
 });
 
 test('holds more items at a faster pace', () => {
@@ -99,7 +102,7 @@ test('holds more items at a faster pace', () => {
 test('returns the same items twice on the same date', () => {
   const context = buildDraftContext({ flashcards: buildMany(30, buildFlashcard) });
 
-  expect(planCards(context, 10)).toEqual(planCards(context, 10));
+  expect(listPlannedCards(context, 10)).toEqual(listPlannedCards(context, 10));
 });
 
 describe('for any backlog, absence and daily minutes', () => {

@@ -7,18 +7,14 @@ import {
   buildQuestion,
   buildTerm,
 } from '../../../test/builders/content';
+import { buildQuestionBank } from '../../../test/builders/exam';
 import {
   buildMasteredProgress,
   buildMissedProgress,
   getPastTimestamp,
 } from '../../../test/builders/itemProgress';
 import { buildDraftContext, buildItemProgress } from '../../../test/builders/userData';
-import { DOMAIN_IDS } from '../content/types';
 import { createReadinessDraft, estimateReadiness } from './readiness';
-
-function buildQuestions(countPerDomain: number) {
-  return DOMAIN_IDS.flatMap((domainId) => buildMany(countPerDomain, buildQuestion, { domainId }));
-}
 
 function buildRightProgress({ id }) {
   return buildItemProgress(id);
@@ -31,7 +27,7 @@ function getReadiness(content, records) {
 
 describe('with too few attempts', () => {
   test('counts the questions that are missing to 25', () => {
-    const questions = buildQuestions(4);
+    const questions = buildQuestionBank(4);
 
     expect(getReadiness({ questions }, questions.map(buildRightProgress)).missingCount).toBe(5);
   });
@@ -64,7 +60,7 @@ describe('with too few attempts', () => {
 });
 
 describe('the estimate', () => {
-  const questions = buildQuestions(40);
+  const questions = buildQuestionBank(40);
 
   test('weights each domain by its share of the exam', () => {
     const records = questions.map((question) =>
@@ -86,7 +82,7 @@ describe('the estimate', () => {
   });
 
   test('ignores attempts before the latest 200', () => {
-    const earlierQuestions = buildQuestions(10);
+    const earlierQuestions = buildQuestionBank(10);
     const content = { questions: [...questions, ...earlierQuestions] };
     const latestRecords = questions.map(buildRightProgress);
     const earlierRecords = earlierQuestions.map((question) => ({
@@ -100,7 +96,7 @@ describe('the estimate', () => {
   });
 
   test('lies strictly inside a range within 0..1', () => {
-    const fewQuestions = buildQuestions(5);
+    const fewQuestions = buildQuestionBank(5);
     fc.assert(
       fc.property(fc.subarray(fewQuestions), (missedQuestions) => {
         const records = [
@@ -122,7 +118,7 @@ describe('the estimate', () => {
 });
 
 test('answering a readiness draft always gives an estimate', () => {
-  const questions = [...buildMany(30, buildQuestion), ...buildQuestions(5)];
+  const questions = [...buildMany(30, buildQuestion), ...buildQuestionBank(5)];
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 50 }), (answeredCount) => {
       const records = questions.slice(0, answeredCount).map(buildRightProgress);

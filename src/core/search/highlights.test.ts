@@ -4,7 +4,7 @@ import type { FlashcardItem } from '../content/contentItem';
 import { splitHighlights, type HighlightPart } from './highlights';
 import { createSearchIndex } from './searchIndex';
 
-function searchAndSplit(text: string, query: string): HighlightPart[] {
+function getHighlightParts(text: string, query: string): HighlightPart[] {
   const item: FlashcardItem = {
     type: 'flashcard',
     id: 'F1',
@@ -20,7 +20,7 @@ function searchAndSplit(text: string, query: string): HighlightPart[] {
 
 /** `expected` is the searched text with each highlighted part in brackets. */
 function expectHighlights(query: string, expected: string): void {
-  const parts = searchAndSplit(expected.replace(/[[\]]/g, ''), query);
+  const parts = getHighlightParts(expected.replace(/[[\]]/g, ''), query);
 
   expect(parts.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('')).toBe(expected);
 }
@@ -57,7 +57,7 @@ test('does not highlight inside a word', () => {
 });
 
 test('returns one plain part for a blank query', () => {
-  expect(searchAndSplit('Audit plan', '')).toEqual([{ text: 'Audit plan', isMatch: false }]);
+  expect(getHighlightParts('Audit plan', '')).toEqual([{ text: 'Audit plan', isMatch: false }]);
 });
 
 test('returns parts that concatenate to the text', () => {
@@ -73,7 +73,7 @@ test('returns parts that concatenate to the text', () => {
     fc.property(anyText, anyText, anyText, (textBefore, query, textAfter) => {
       const text = `${textBefore} ${query}${textAfter}`;
 
-      const parts = searchAndSplit(text, query);
+      const parts = getHighlightParts(text, query);
 
       expect(parts.map((part) => part.text).join('')).toBe(text);
     }),

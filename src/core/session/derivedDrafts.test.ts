@@ -7,14 +7,11 @@ import {
 } from '../../../test/builders/content';
 import { buildSessionAnswer, buildStudySession } from '../../../test/builders/studySession';
 import { buildDraftContext } from '../../../test/builders/userData';
+import { listItemIds } from '../../../test/listItemIds';
 import type { GlossaryTerm } from '../content/types';
 import { createMissesDraft, createRepeatDraft, getResumedContent } from './derivedDrafts';
 import { createCalculationDraft } from './sessionDrafts';
-import type { SessionAnswer, SessionItem } from './types';
-
-function listItemIds({ items }: { items: SessionItem[] }) {
-  return items.map(({ itemId }) => itemId);
-}
+import type { SessionAnswer } from './types';
 
 /** Returns a matching session with one round of `terms`. */
 function buildMatchingSession(terms: GlossaryTerm[], answers: SessionAnswer[] = []) {

@@ -10,6 +10,7 @@ import {
 import { buildMasteredProgress, buildMissedProgress } from '../../../test/builders/itemProgress';
 import { buildStudySession } from '../../../test/builders/studySession';
 import { buildDraftContext, buildItemProgress } from '../../../test/builders/userData';
+import { listItemIds } from '../../../test/listItemIds';
 import { findItems } from '../content/contentIndex';
 import { DOMAIN_IDS } from '../content/types';
 import { createSeededRandom } from '../random';
@@ -20,11 +21,7 @@ import {
   createQuickDraft,
   createTopicDraft,
 } from './sessionDrafts';
-import { sessionSchema, type SessionDraft } from './types';
-
-function listItemIds({ items }: SessionDraft) {
-  return items.map(({ itemId }) => itemId);
-}
+import { sessionSchema } from './types';
 
 /** Returns 3 preview records and 1 locked record for each domain. */
 function buildRecords(build) {

@@ -4,13 +4,13 @@ import { buildMany, buildQuestion } from '../../../test/builders/content';
 import { renderApp } from '../../../test/renderApp';
 import { pressButton, pressRadio, pressTab } from '../../../test/userActions';
 
-async function openFromHome() {
+async function openPlanFromHome() {
   const app = await renderApp();
   await pressButton(/^Set up a study plan/);
   return app;
 }
 
-async function openFromSettings(settings, content = {}) {
+async function openPlanFromSettings(settings, content = {}) {
   const app = await renderApp({ content, userData: { settings } });
   await pressTab('Settings');
   await pressButton(/^Exam date and minutes/);
@@ -18,7 +18,7 @@ async function openFromSettings(settings, content = {}) {
 }
 
 test('sets up a plan without an exam date', async () => {
-  const { readSavedData } = await openFromHome();
+  const { readSavedData } = await openPlanFromHome();
 
   await pressButton('Use this plan');
 
@@ -26,7 +26,7 @@ test('sets up a plan without an exam date', async () => {
 });
 
 test('sets up no plan on Back without a change', async () => {
-  const { readSavedData } = await openFromHome();
+  const { readSavedData } = await openPlanFromHome();
 
   await pressButton('Back');
 
@@ -34,7 +34,7 @@ test('sets up no plan on Back without a change', async () => {
 });
 
 test('shows the countdown to the picked date on Home', async () => {
-  await openFromHome();
+  await openPlanFromHome();
 
   await pressButton(/^Exam date,/);
   await pressButton('Next month');
@@ -55,7 +55,10 @@ test('disables a past day', async () => {
 });
 
 test('clears the exam date', async () => {
-  const { readSavedData } = await openFromSettings({ dailyMinutes: 25, examDate: '2027-04-11' });
+  const { readSavedData } = await openPlanFromSettings({
+    dailyMinutes: 25,
+    examDate: '2027-04-11',
+  });
 
   await pressButton(/^Exam date,/);
   await pressButton('Clear');
@@ -64,7 +67,7 @@ test('clears the exam date', async () => {
 });
 
 test('steps the minutes from a preset', async () => {
-  const { readSavedData } = await openFromSettings({ dailyMinutes: 25 });
+  const { readSavedData } = await openPlanFromSettings({ dailyMinutes: 25 });
 
   await pressRadio('45');
   await pressButton('5 minutes more');
@@ -76,13 +79,13 @@ test.each([
   [5, '5 minutes less'],
   [240, '5 minutes more'],
 ])('at %i minutes, disables %p', async (dailyMinutes, name) => {
-  await openFromSettings({ dailyMinutes });
+  await openPlanFromSettings({ dailyMinutes });
 
   expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
 test('switches to the minutes that cover the bank', async () => {
-  await openFromSettings(
+  await openPlanFromSettings(
     { dailyMinutes: 5, examDate: '2027-03-11' },
     { questions: buildMany(100, buildQuestion) },
   );
@@ -93,7 +96,7 @@ test('switches to the minutes that cover the bank', async () => {
 });
 
 test('turns off the plan together with its reminder', async () => {
-  const { readSavedData } = await openFromSettings({
+  const { readSavedData } = await openPlanFromSettings({
     dailyMinutes: 25,
     examDate: '2027-04-11',
     isReminderEnabled: true,

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { buildMany, buildMetric, buildTerm } from '../../../test/builders/content';
 import { renderApp } from '../../../test/renderApp';
-import { listButtonLabels } from '../../../test/studyActions';
+import { listButtonLabels } from '../../../test/screenQueries';
 import {
   advanceTime,
   pressButton,

@@ -8,7 +8,8 @@ import {
 } from '../../../test/builders/content';
 import { renderApp } from '../../../test/renderApp';
 import { readLastSession } from '../../../test/renderedApp';
-import { pressButton, startModeSession } from '../../../test/userActions';
+import { startModeSession } from '../../../test/studyActions';
+import { pressButton } from '../../../test/userActions';
 
 const term = buildTerm();
 const card = buildFlashcard();

@@ -6,7 +6,8 @@ import { buildItemProgress } from '../../../test/builders/userData';
 import { getItemRowLabel } from '../../../test/getItemRowLabel';
 import { renderApp } from '../../../test/renderApp';
 import { readLastSession } from '../../../test/renderedApp';
-import { gradeCard, gradeCards, listButtonLabels, resumeSession } from '../../../test/studyActions';
+import { listButtonLabels } from '../../../test/screenQueries';
+import { gradeCard, gradeCards, resumeSession } from '../../../test/studyActions';
 import { pressButton } from '../../../test/userActions';
 
 const flashcards = [

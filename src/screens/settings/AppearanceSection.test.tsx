@@ -4,13 +4,8 @@ import { useColorScheme } from 'react-native';
 import { buildDrill } from '../../../test/builders/content';
 import { createTestServices } from '../../../test/createTestServices';
 import { renderApp } from '../../../test/renderApp';
-import {
-  pressButton,
-  pressRadio,
-  pressSwitch,
-  pressTab,
-  startModeSession,
-} from '../../../test/userActions';
+import { startModeSession } from '../../../test/studyActions';
+import { pressButton, pressRadio, pressSwitch, pressTab } from '../../../test/userActions';
 import { DARK_PALETTE, LIGHT_PALETTE } from '../../ui/theme/palettes';
 import { TEXT_VARIANTS } from '../../ui/theme/tokens';
 

@@ -4,7 +4,8 @@ import { Keyboard } from 'react-native';
 import { buildDrill, buildFlashcard, buildQuestion } from '../../../test/builders/content';
 import { getItemRowLabel } from '../../../test/getItemRowLabel';
 import { renderApp } from '../../../test/renderApp';
-import { listButtonLabels, openBrowseList, openSetupSheet } from '../../../test/studyActions';
+import { listButtonLabels } from '../../../test/screenQueries';
+import { openBrowseList, openSetupSheet } from '../../../test/studyActions';
 import { pressButton, pressRadio, typeSearchQuery } from '../../../test/userActions';
 
 const CARD_ROW_PATTERN = /^Define/;
@@ -19,14 +20,14 @@ const content = {
   drills: [drill],
 };
 
-async function browseAsPremium(modeTitle = 'Flashcards') {
+async function openPremiumBrowseList(modeTitle = 'Flashcards') {
   const app = await renderApp({ content, isPremium: true });
   await openBrowseList(modeTitle);
   return app;
 }
 
 test('lists the items in the order of the topic outline', async () => {
-  await browseAsPremium();
+  await openPremiumBrowseList();
 
   expect(listButtonLabels(CARD_ROW_PATTERN)).toEqual([
     getItemRowLabel(ethicsCard),
@@ -49,7 +50,7 @@ test('lists the locked items last for a free user', async () => {
 
 describe('search', () => {
   test('keeps only the matching items', async () => {
-    await browseAsPremium();
+    await openPremiumBrowseList();
 
     await typeSearchQuery('scope');
 
@@ -57,7 +58,7 @@ describe('search', () => {
   });
 
   test('without a result shows "No matches"', async () => {
-    await browseAsPremium();
+    await openPremiumBrowseList();
 
     await typeSearchQuery('zzzq');
 
@@ -65,7 +66,7 @@ describe('search', () => {
   });
 
   test('is cleared by "Show everything"', async () => {
-    await browseAsPremium();
+    await openPremiumBrowseList();
     await typeSearchQuery('zzzq');
 
     await pressButton('Show everything');
@@ -93,7 +94,7 @@ describe('the topic filter', () => {
   });
 
   test('keeps only the items of the selected topic', async () => {
-    await browseAsPremium();
+    await openPremiumBrowseList();
 
     await selectAuditorSelectionTopic();
 
@@ -101,7 +102,7 @@ describe('the topic filter', () => {
   });
 
   test('is named beside the item count', async () => {
-    await browseAsPremium();
+    await openPremiumBrowseList();
 
     await selectAuditorSelectionTopic();
 
@@ -109,7 +110,7 @@ describe('the topic filter', () => {
   });
 
   test('dismisses the keyboard, which would cover its sheet', async () => {
-    await browseAsPremium();
+    await openPremiumBrowseList();
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 
     await pressButton('Topics');
@@ -124,7 +125,7 @@ describe.each([
   ['True or false', drill, drill.explanation],
 ])('an item opened from the list of %s', (modeTitle, record, answerText) => {
   test('shows its answer', async () => {
-    await browseAsPremium(modeTitle);
+    await openPremiumBrowseList(modeTitle);
 
     await pressButton(getItemRowLabel(record));
 
@@ -132,7 +133,7 @@ describe.each([
   });
 
   test('records no progress', async () => {
-    const { readSavedData } = await browseAsPremium(modeTitle);
+    const { readSavedData } = await openPremiumBrowseList(modeTitle);
     const expectedData = readSavedData();
 
     await pressButton(getItemRowLabel(record));

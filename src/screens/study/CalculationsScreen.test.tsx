@@ -36,7 +36,7 @@ function getCurrentProblem(app: RenderedApp) {
   return generateCalculationProblem(calculationType, seed);
 }
 
-async function answerCorrectly(app: RenderedApp) {
+async function selectCorrectOption(app: RenderedApp) {
   const { items, answers } = readLastSession(app);
   const position = items[answers.length].optionOrder.indexOf(getCurrentProblem(app).correctIndex);
   await pressButton(new RegExp(`^${'ABCD'[position]}\\. `));
@@ -90,7 +90,7 @@ describe('an answer to a problem', () => {
     const app = await startRpnPractice();
     const { solutionSteps } = getCurrentProblem(app);
 
-    await answerCorrectly(app);
+    await selectCorrectOption(app);
 
     expect(screen.getByText(solutionSteps[0].equation)).toBeOnTheScreen();
   });
@@ -98,7 +98,7 @@ describe('an answer to a problem', () => {
   test('is tracked under its type only', async () => {
     const app = await startRpnPractice();
 
-    await answerCorrectly(app);
+    await selectCorrectOption(app);
     await pressButton('Close');
 
     expect(screen.getByRole('button', { name: /\d+ correct/ })).toHaveAccessibleName(
@@ -109,7 +109,7 @@ describe('an answer to a problem', () => {
   test('records no item progress, so it cannot count toward mastery', async () => {
     const app = await startRpnPractice();
 
-    await answerCorrectly(app);
+    await selectCorrectOption(app);
 
     expect(app.readSavedData().progress).toEqual({});
   });
@@ -119,7 +119,7 @@ test('the Summary of a calculation session does not mention mastery', async () =
   const app = await startRpnPractice();
 
   for (let index = 0; index < 5; index += 1) {
-    await answerCorrectly(app);
+    await selectCorrectOption(app);
     await pressButton('Next');
   }
 

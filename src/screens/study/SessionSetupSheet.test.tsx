@@ -15,8 +15,8 @@ import {
 import { buildBookmarks } from '../../../test/builders/studySession';
 import { renderApp } from '../../../test/renderApp';
 import { readLastSession } from '../../../test/renderedApp';
-import { gradeCard, openSetupSheet } from '../../../test/studyActions';
-import { pressButton, pressRadio, startModeSession } from '../../../test/userActions';
+import { gradeCard, openSetupSheet, startModeSession } from '../../../test/studyActions';
+import { pressButton, pressRadio } from '../../../test/userActions';
 
 describe('the session length', () => {
   const content = { flashcards: buildMany(23, buildFlashcard) };

@@ -1,17 +1,14 @@
-import { render, screen } from '@testing-library/react-native';
-import { ThemeProvider } from 'react-native-paper';
+import { screen } from '@testing-library/react-native';
 
+import { renderWithTheme } from '../../../test/renderWithTheme';
 import type { ExhibitBlock } from '../../core/content/types';
-import { createTheme } from '../theme/theme';
 import { ExhibitView } from './ExhibitView';
 
 async function renderBlock(block: ExhibitBlock) {
-  await render(
-    <ThemeProvider theme={createTheme(false, 1)}>
-      <ExhibitView
-        exhibit={{ type: 'log', title: 'Cure log', shortTitle: 'Log', blocks: [block] }}
-      />
-    </ThemeProvider>,
+  await renderWithTheme(
+    <ExhibitView
+      exhibit={{ type: 'log', title: 'Cure log', shortTitle: 'Log', blocks: [block] }}
+    />,
   );
 }
 

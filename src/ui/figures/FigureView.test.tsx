@@ -1,20 +1,15 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
-import { ThemeProvider } from 'react-native-paper';
+import { screen, userEvent } from '@testing-library/react-native';
 
+import { renderWithTheme } from '../../../test/renderWithTheme';
 import { SAMPLE_FIGURES } from '../../../test/sampleFigures';
 import { describeFigure } from '../../core/figures/text/describeFigure';
 import type { Figure } from '../../core/figures/types';
-import { createTheme } from '../theme/theme';
 import { FigureView } from './FigureView';
 
 const BAR_CHART_DATA_TEXT = 'Bars: Purchasing, 92%; Assembly, 61%; Shipping, 78%.';
 
 async function renderFigure(figure: Figure, { textScale = 1 } = {}): Promise<void> {
-  await render(
-    <ThemeProvider theme={createTheme(false, textScale)}>
-      <FigureView figure={figure} tone="D5" />
-    </ThemeProvider>,
-  );
+  await renderWithTheme(<FigureView figure={figure} tone="D5" />, textScale);
 }
 
 test.each(Object.values(SAMPLE_FIGURES))(
