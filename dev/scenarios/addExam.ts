@@ -61,10 +61,11 @@ export function addActiveExam(
 }
 
 export function addSubmittedExam(builder: ScenarioBuilder, request: ExamRequest): void {
-  const { id, questions } = addActiveExam(builder, request, Infinity);
+  const { id, examFormId, questions } = addActiveExam(builder, request, Infinity);
   builder.dispatch(
     examSubmitted({
       attemptId: id,
+      examFormId,
       questions,
       submittedAt: toTimestamp(builder.timeMs),
       date: toLocalDate(builder.timeMs),

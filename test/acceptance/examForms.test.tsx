@@ -145,3 +145,30 @@ describe('a second attempt', () => {
     ]);
   });
 });
+
+describe('a form question that was left unanswered', () => {
+  async function submitBlankForm() {
+    const app = await renderApp({ content, isPremium: true });
+    await startMockExam('Mock exam A');
+    await submitExam();
+    await pressButton('Close');
+    await pressButton('Back');
+    return app;
+  }
+
+  test('is listed as missed', async () => {
+    await submitBlankForm();
+
+    await openProgressList('Missed items');
+
+    expect(screen.getByText(formQuestion.stem)).toBeOnTheScreen();
+  });
+
+  test('gets no first result from a retake', async () => {
+    const { readSavedData } = await submitBlankForm();
+
+    await takeForm(/Key/);
+
+    expect(readSavedData().progress[formQuestion.id].firstResult).toBeNull();
+  });
+});

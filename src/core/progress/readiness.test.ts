@@ -132,3 +132,28 @@ test('answering a readiness draft always gives an estimate', () => {
     }),
   );
 });
+
+test('keeps its estimate when the latest 200 attempts are all in one domain', () => {
+  const earlierQuestions = buildQuestionBank(5);
+  const laterQuestions = buildMany(200, buildQuestion, { domainId: 'D2' });
+  const records = [
+    ...earlierQuestions.map(({ id }) =>
+      buildItemProgress(id, { firstAnsweredAt: getPastTimestamp(1) }),
+    ),
+    ...laterQuestions.map(buildRightProgress),
+  ];
+
+  const readiness = getReadiness({ questions: [...earlierQuestions, ...laterQuestions] }, records);
+
+  expect(readiness).toMatchObject({ status: 'estimated', attemptCount: 200 });
+});
+
+test('ignores a question that was first left unanswered in an exam', () => {
+  const question = buildQuestion();
+
+  const readiness = getReadiness({ questions: [question] }, [
+    buildItemProgress(question.id, { firstResult: null }),
+  ]);
+
+  expect(readiness.attemptCount).toBe(0);
+});

@@ -11,6 +11,8 @@ import { listSeenItems } from './seenItems';
 
 export const MIN_ATTEMPT_COUNT = 25;
 export const MAX_ATTEMPT_COUNT = 200;
+/** Keeps a domain in the estimate after the learner has finished it and moved on to others. */
+const RESERVED_COUNT_PER_DOMAIN = 10;
 
 /** The standard normal quantile of a two-sided 90% interval. */
 const Z_SCORE = 1.645;
@@ -45,18 +47,22 @@ function listLatestFirstAttempts(
   progress: ProgressTable,
 ): FirstAttempt[] {
   const seenQuestions = listSeenItems(contentIndex, progress).filter(
-    ({ item }) => item.type === 'question',
+    ({ item, itemProgress }) => item.type === 'question' && itemProgress.firstResult !== null,
   );
   // The answers of one exam share a timestamp. Their stems order them without regard to domain.
-  return sortBy(
+  const attempts = sortBy(
     seenQuestions,
     ({ item, itemProgress }) => itemProgress.firstAnsweredAt + getItemPrompt(item),
   )
-    .slice(-MAX_ATTEMPT_COUNT)
+    .reverse()
     .map(({ item, itemProgress }) => ({
       domainId: item.domainId,
       isCorrect: itemProgress.firstResult === 'right',
     }));
+  const reservedAttempts = contentIndex.domains.flatMap(({ id }) =>
+    filterByDomain(attempts, id).slice(0, RESERVED_COUNT_PER_DOMAIN),
+  );
+  return [...new Set([...reservedAttempts, ...attempts])].slice(0, MAX_ATTEMPT_COUNT);
 }
 
 function estimateScore(contentIndex: ContentIndex, attempts: FirstAttempt[]): ReadinessEstimate {

@@ -17,7 +17,8 @@ export const itemProgressSchema = z
     lastResult: answerResultSchema,
     lastSeenAt: timestampSchema,
     box: countSchema.check(z.lte(MAX_BOX)),
-    firstResult: answerResultSchema,
+    /** Null when the item was first met in an exam form and left unanswered. */
+    firstResult: z.nullable(answerResultSchema),
     firstAnsweredAt: timestampSchema,
   })
   .check(z.refine(({ seen, correct }) => correct <= seen));

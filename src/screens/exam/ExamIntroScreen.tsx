@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { getTimeLimitMs, MS_PER_EXAM_QUESTION } from '../../core/exam/examFormat';
 import { getExamFormId } from '../../core/exam/examRequest';
 import { countExamQuestions } from '../../core/exam/examSelection';
-import type { ExamAttempt } from '../../core/exam/types';
 import { formatDuration } from '../../core/format';
 import { MINUTE_MS } from '../../core/time';
 import { selectActiveExam, selectIsRetake } from '../../state/exam/examSelectors';
@@ -17,28 +16,8 @@ import { Notice } from '../../ui/Notice';
 import { useAppNavigation, type ScreenProps } from '../navigation';
 import { Page } from '../shared/Page';
 import { useGuardedHandler } from '../shared/useGuardedHandler';
-import { ActiveExamRow } from './ActiveExamRow';
-import { SubmitExamDialog } from './attempt/SubmitExamDialog';
 import { getExamTitle } from './examTitle';
-
-function UnfinishedExam({ attempt }: { attempt: ExamAttempt }): ReactNode {
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  return (
-    <>
-      <Notice
-        tone="warning"
-        message="Finish or submit your current exam first."
-        action={{ label: 'Submit it', onPress: () => setIsDialogOpen(true) }}
-      />
-      <ListCard>
-        <ActiveExamRow attempt={attempt} />
-      </ListCard>
-      {isDialogOpen && (
-        <SubmitExamDialog attempt={attempt} onDismiss={() => setIsDialogOpen(false)} />
-      )}
-    </>
-  );
-}
+import { UnfinishedExam } from './UnfinishedExam';
 
 export function ExamIntroScreen({ route }: ScreenProps<'ExamIntro'>): ReactNode {
   const { request } = route.params;
@@ -94,7 +73,7 @@ export function ExamIntroScreen({ route }: ScreenProps<'ExamIntro'>): ReactNode 
         />
         <ListRow
           icon="timer-outline"
-          title="Only Pause stops the clock"
+          title="Pause or Close stops the clock"
           subtitle="Tap the clock to pause. It runs while the phone is locked, and at zero the exam is submitted."
         />
         <ListRow

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { sortBy } from '../../core/collections';
-import { isPaused } from '../../core/exam/examClock';
+import { hasTimedOut, isPaused } from '../../core/exam/examClock';
 import type { ExamAttempt } from '../../core/exam/types';
+import { selectLastSession } from '../study/studySelectors';
 import type { RootState } from '../types';
 
 const selectExamAttempts = createSelector([(state: RootState) => state.examAttempts], (attempts) =>
@@ -22,6 +23,13 @@ export const selectSubmittedExams = createSelector([selectExamAttempts], (attemp
   const submittedAttempts = attempts.filter(({ submittedAt }) => submittedAt !== null);
   return sortBy(submittedAttempts, ({ startedAt }) => startedAt).reverse();
 });
+
+/** Selects the latest exam if its time ran out, until another session or exam starts. */
+export function selectTimedOutExam(state: RootState): ExamAttempt | undefined {
+  const [attempt] = selectSubmittedExams(state);
+  if (!attempt?.submittedAt || !hasTimedOut(attempt) || selectActiveExam(state)) return undefined;
+  return (selectLastSession(state)?.startedAt ?? '') < attempt.submittedAt ? attempt : undefined;
+}
 
 export function selectIsExamClockRunning(state: RootState): boolean {
   const attempt = selectActiveExam(state);

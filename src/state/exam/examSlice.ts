@@ -10,6 +10,11 @@ import { userDataReplaced } from '../sharedActions';
 type ExamAttempts = Record<string, ExamAttempt>;
 type AttemptAction<Fields = unknown> = PayloadAction<{ attemptId: string } & Fields>;
 
+export interface ExamSubmission extends Pick<ExamAttempt, 'examFormId' | 'questions'> {
+  submittedAt: string;
+  date: LocalDate;
+}
+
 const initialState: ExamAttempts = {};
 
 /** Returns undefined for a submitted attempt, which no action changes. */
@@ -81,13 +86,11 @@ export const examSlice = createSlice({
       const question = findVisibleQuestion(attempts, payload.attemptId);
       if (question) question.isFlagged = !question.isFlagged;
     },
+    examDiscarded(attempts, { payload: { attemptId } }: AttemptAction) {
+      if (findActiveAttempt(attempts, attemptId)) delete attempts[attemptId];
+    },
     /** Carries the scored `questions`, because the study slice records them in the same dispatch. */
-    examSubmitted(
-      attempts,
-      {
-        payload,
-      }: AttemptAction<{ questions: ExamQuestion[]; submittedAt: string; date: LocalDate }>,
-    ) {
+    examSubmitted(attempts, { payload }: AttemptAction<ExamSubmission>) {
       const attempt = findActiveAttempt(attempts, payload.attemptId);
       if (!attempt) return;
       attempt.questions = payload.questions;
@@ -109,5 +112,6 @@ export const {
   examOptionSelected,
   examStrikeToggled,
   examFlagToggled,
+  examDiscarded,
   examSubmitted,
 } = examSlice.actions;

@@ -108,6 +108,7 @@ export function submitExam(): AppThunk {
     dispatch(
       examSubmitted({
         attemptId: attempt.id,
+        examFormId: attempt.examFormId,
         questions: listScoredQuestions(contentIndex, attempt.questions),
         submittedAt: toTimestamp(submittedAtMs),
         date: toLocalDate(submittedAtMs),

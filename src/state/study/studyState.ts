@@ -8,9 +8,11 @@ import {
   type ProgressTable,
 } from '../../core/progress/progressTable';
 import type { ActivityMode, AnswerResult } from '../../core/progress/types';
+import { MAX_MS_PER_ITEM } from '../../core/session/sessionProgress';
 import type { Session } from '../../core/session/types';
 import type { LocalDate } from '../../core/time';
 import type { UserData } from '../../core/userData';
+import type { ExamSubmission } from '../exam/examSlice';
 
 const MAX_FINISHED_SESSION_COUNT = 50;
 
@@ -54,6 +56,27 @@ export function recordActivity(
 ): void {
   const activity = (state.dailyActivity[date] ??= {});
   activity[mode] = addAnswer(activity[mode], answer);
+}
+
+/** An unanswered question of a form becomes missed. One of a short exam stays available as unseen. */
+export function recordExam(
+  state: StudyState,
+  { examFormId, questions, submittedAt, date }: ExamSubmission,
+): void {
+  for (const { itemId, answer, msTaken } of questions) {
+    if (!answer && examFormId === null) continue;
+    const result = answer?.result ?? 'wrong';
+    recordItemAnswer(state, {
+      itemId,
+      mode: 'mcq',
+      result,
+      answeredAt: submittedAt,
+      isUnanswered: !answer,
+    });
+    // The exam clock also runs while the phone is locked, which is not study time.
+    if (answer)
+      recordActivity(state, date, 'exam', { result, msTaken: Math.min(msTaken, MAX_MS_PER_ITEM) });
+  }
 }
 
 export function endSession(
