@@ -17,6 +17,7 @@ export type DocumentName = 'aboutExam' | 'terms' | 'privacy';
 /** Content that a tap opens. The Paywall keeps it, and opens it after a purchase. */
 export type ContentTarget =
   | { type: 'item'; sessionItem: SessionItem; selectedIndex?: number }
+  | { type: 'topic'; topicCode: string }
   | { type: 'caseStudy'; caseStudyId: string }
   | { type: 'calculation'; calculationType: CalculationType }
   | { type: 'exam'; request: ExamRequest }

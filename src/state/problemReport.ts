@@ -7,6 +7,7 @@ export function reportProblem(item: ContentItem): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { share, contentIndex }) => {
     const message = [
       'Problem report for Quality Auditor Exam Study',
+      "Send this to the support contact on the app's store page.",
       `Item: ${item.id}`,
       `Content version: ${contentIndex.pack.version}`,
       `Prompt: ${getItemPrompt(item)}`,

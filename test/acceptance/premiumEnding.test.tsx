@@ -74,7 +74,7 @@ describe('when premium ends after the first card of a session', () => {
     test('says how many items it skipped', async () => {
       await resumeWithoutPremium();
 
-      expect(screen.getByText('Premium has ended. Skipped 1 locked item.')).toBeOnTheScreen();
+      expect(screen.getByText('Premium is not active. Skipped 1 locked item.')).toBeOnTheScreen();
     });
 
     test('offers no undo, which would show a locked card', async () => {

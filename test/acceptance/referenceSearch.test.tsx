@@ -77,3 +77,12 @@ test.each(['(', '\\', '[*'])('a search for "%s" does not throw', async (query) =
 
   expect(screen.getByRole('searchbox')).toHaveDisplayValue(query);
 });
+
+test('an exact name is listed even when the selected segment has other results', async () => {
+  await renderApp({ content: contentPack });
+  await pressTab('Reference');
+
+  await typeSearchQuery('standard deviation');
+
+  expect(screen.getByRole('button', { name: /^Standard deviation,/ })).toBeOnTheScreen();
+});

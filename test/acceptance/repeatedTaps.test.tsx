@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDrill, buildFlashcard, buildMany, buildQuestion } from '../builders/content';
+import { buildItemProgress } from '../builders/userData';
 import { renderApp } from '../renderApp';
 import { readLastSession } from '../renderedApp';
 import { gradeCard, startModeSession } from '../studyActions';
-import { pressButton, pressButtonAfter, TAP_INTERVAL_MS } from '../userActions';
+import { pressButton, pressButtonAfter, pressTab, TAP_INTERVAL_MS } from '../userActions';
 
 /** `secondName` is the button that takes the position of `firstName` after the first tap. */
 async function doubleTapButton(firstName: string | RegExp, secondName = firstName) {
@@ -25,6 +26,17 @@ async function startSession(modeTitle: string, itemCount: number) {
 }
 
 describe('two taps 80 ms apart', () => {
+  test('on "Reset progress" do not confirm it', async () => {
+    const { readSavedData } = await renderApp({
+      userData: { progress: [buildItemProgress('F1')] },
+    });
+    await pressTab('Settings');
+
+    await doubleTapButton('Reset progress', 'Delete my progress');
+
+    expect(readSavedData().progress).toHaveProperty('F1');
+  });
+
   test('on an option count one answer', async () => {
     const app = await startSession('Practice questions', 3);
 

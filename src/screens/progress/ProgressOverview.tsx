@@ -31,6 +31,11 @@ export function ProgressOverview(): ReactNode {
           { label: 'Due', value: dueCount },
         ]}
       />
+      {dueCount > 0 && (
+        <AppText variant="caption" color="secondaryText" align="center">
+          Missed and new items come first. Other due items wait in Review.
+        </AppText>
+      )}
       <Card>
         <AppText role="heading" variant="heading">
           {CHART_TITLE}

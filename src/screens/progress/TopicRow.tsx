@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 
 import type { TopicStats } from '../../core/progress/topicStats';
-import { createTopicDraft } from '../../core/session/sessionDrafts';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { AccuracyText, describeAccuracy } from '../../ui/indicators/AccuracyText';
 import { RowFrame } from '../../ui/lists/RowFrame';
 import { Row } from '../../ui/Stack';
-import { useAppNavigation } from '../navigation';
-import { useStartSession } from '../shared/useStartSession';
+import { useOpenContent } from '../shared/useOpenContent';
 
 interface TopicRowProps {
   stats: TopicStats;
@@ -20,15 +18,8 @@ interface TopicRowProps {
 
 /** A topic and its accuracy. A tap starts a session on it, or opens the Paywall when it is locked. */
 export function TopicRow({ stats, caption, leading, children }: TopicRowProps): ReactNode {
-  const navigation = useAppNavigation();
-  const startSession = useStartSession();
+  const openContent = useOpenContent();
   const { topic, isLocked } = stats;
-
-  function handlePress(): void {
-    if (isLocked) navigation.navigate('Paywall', {});
-    else startSession((context) => createTopicDraft(context, topic.code));
-  }
-
   const accuracy = (
     <Row>
       <AccuracyText stats={stats} />
@@ -45,7 +36,7 @@ export function TopicRow({ stats, caption, leading, children }: TopicRowProps): 
       leading={leading}
       trailing={accuracy}
       isLocked={isLocked}
-      onPress={handlePress}
+      onPress={() => openContent({ type: 'topic', topicCode: topic.code }, isLocked)}
     >
       <AppText variant="label">{topic.title}</AppText>
       <Row canWrap>

@@ -22,7 +22,7 @@ export function WeakestTopics(): ReactNode {
         <Card>
           <AppText variant="secondary" color="secondaryText">
             None yet. A topic can show here once you have answered a few of its items and missed
-            one.
+            one. Full mock exams have their own topic scores.
           </AppText>
         </Card>
       )}

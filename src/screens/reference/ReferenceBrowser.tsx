@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { groupBy } from '../../core/collections';
 import { getEntryInitial } from '../../core/content/alphabet';
 import { isInDomain } from '../../core/content/contentIndex';
-import type { ReferenceEntry } from '../../core/content/contentItem';
+import { getItemPrompt, type ReferenceEntry } from '../../core/content/contentItem';
 import type { DomainFilter } from '../../core/content/types';
 import { useContentSelector } from '../../state/hooks';
 import { selectReferenceSearchIndex } from '../../state/searchSelectors';
@@ -31,17 +31,24 @@ export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter 
   const { query, setQuery, clearQuery, fieldKey, results } = useSearch(
     useContentSelector(selectReferenceSearchIndex),
   );
-  const [preferredType, setPreferredType] = useState<EntryType>('term');
+  const [selection, setSelection] = useState<{ type: EntryType; query: string }>({
+    type: 'term',
+    query,
+  });
   const [isLetterIndexOpen, setIsLetterIndexOpen] = useState(false);
   const { hasLargeText } = useAppTheme();
   const listRef = useRef<VirtualListHandle>(null);
 
   const domainResults = results.filter(({ item }) => isInDomain(item, domainFilter));
   const resultsByType = groupBy(domainResults, ({ item }) => item.type);
+  // An entry with exactly the typed name decides the segment, until the user picks one for this query.
+  const bestEntry = domainResults[0]?.item;
+  const isExactName = bestEntry && getItemPrompt(bestEntry).toLowerCase() === query.toLowerCase();
+  const preferredType = isExactName && selection.query !== query ? bestEntry.type : selection.type;
   // When only the other segment has results, it is the one shown.
   const shownType = resultsByType.has(preferredType)
     ? preferredType
-    : (domainResults[0]?.item.type ?? preferredType);
+    : (bestEntry?.type ?? preferredType);
   const shownResults = resultsByType.get(shownType) ?? [];
   const isSearching = query !== '';
   const letterGroups = isSearching
@@ -78,7 +85,7 @@ export function ReferenceBrowser({ domainFilter }: { domainFilter: DomainFilter 
           label="Reference section"
           choices={choices}
           selectedValue={shownType}
-          onSelect={setPreferredType}
+          onSelect={(type) => setSelection({ type, query })}
         />
       </ScreenControls>
       {shownResults.length === 0 ? (

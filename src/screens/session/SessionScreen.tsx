@@ -46,7 +46,7 @@ export function SessionScreen(): ReactNode {
             isBanner
             tone="warning"
             icon="lock-outline"
-            message={`Premium has ended. Skipped ${formatCount(skippedItemCount, 'locked item')}.`}
+            message={`Premium is not active. Skipped ${formatCount(skippedItemCount, 'locked item')}.`}
           />
         </ScreenControls>
       )}

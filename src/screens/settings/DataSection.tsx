@@ -12,6 +12,7 @@ import { ListCard } from '../../ui/lists/ListCard';
 import { ListRow } from '../../ui/lists/ListRow';
 import { AppDialog } from '../../ui/overlays/AppDialog';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
+import { useGuardedHandler } from '../shared/useGuardedHandler';
 import { ImportDialog } from './ImportDialog';
 
 export function DataSection(): ReactNode {
@@ -29,10 +30,11 @@ export function DataSection(): ReactNode {
     if ((await dispatch(exportBackup())) === 'failed') setDialog('exportFailed');
   }
 
-  function handleReset(): void {
+  const openResetDialog = useGuardedHandler(() => setDialog('reset'));
+  const handleReset = useGuardedHandler(() => {
     setDialog(null);
     dispatch(resetProgress());
-  }
+  });
 
   return (
     <>
@@ -54,7 +56,7 @@ export function DataSection(): ReactNode {
           icon="delete-outline"
           tone="error"
           title="Reset progress"
-          onPress={() => setDialog('reset')}
+          onPress={openResetDialog}
         />
       </ListCard>
       {pickResult && <ImportDialog result={pickResult} onDismiss={() => setPickResult(null)} />}

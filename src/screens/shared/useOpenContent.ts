@@ -1,4 +1,8 @@
-import { createCalculationDraft, createCaseStudyDraft } from '../../core/session/sessionDrafts';
+import {
+  createCalculationDraft,
+  createCaseStudyDraft,
+  createTopicDraft,
+} from '../../core/session/sessionDrafts';
 import { useAppNavigation, type ContentTarget } from '../navigation';
 import { useGuardedHandler } from './useGuardedHandler';
 import { useOpenSession } from './useStartSession';
@@ -16,6 +20,9 @@ export function useOpenTarget(): (target: ContentTarget) => void {
           sessionItem: target.sessionItem,
           selectedIndex: target.selectedIndex,
         });
+        break;
+      case 'topic':
+        openSession((context) => createTopicDraft(context, target.topicCode));
         break;
       case 'caseStudy':
         openSession((context) => createCaseStudyDraft(context, target.caseStudyId));
