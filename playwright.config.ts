@@ -25,6 +25,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.spec.ts' },
+    { name: 'benchmark', testDir: 'e2e/benchmark' },
   ],
   webServer: {
     command: `npm run preview:build && npm run preview:serve -- --port ${PORT}`,

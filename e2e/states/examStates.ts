@@ -34,6 +34,17 @@ export const EXAM_STATES: ScreenStates = {
     isPremium: true,
     navigate: (page) => pressTab(page, 'Study', ...SHORT_EXAM_BUTTONS),
   },
+  'exam-discard': {
+    scenario: SCENARIOS.activeFullExam,
+    isPremium: true,
+    navigate: (page) => pressTab(page, 'Study', ...SHORT_EXAM_BUTTONS, 'Discard it'),
+  },
+  'exam-intro-retake': {
+    scenario: SCENARIOS.submittedFullExam,
+    isPremium: true,
+    navigate: (page) => pressTab(page, 'Study', /^Mock exams/, /^Mock exam A/),
+  },
+  'exam-timed-out-on-home': { scenario: SCENARIOS.timedOutExam, isPremium: true },
   'exam-paused': defineActiveExamState(),
   'exam-question': {
     scenario: SCENARIOS.activeFullExam,
