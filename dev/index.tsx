@@ -28,7 +28,7 @@ function DevRoot(): ReactNode {
 
 if (Platform.OS === 'web') {
   keepCoveredScreensLaidOut();
-  makeHiddenViewsInert();
+  if (!launchOptions.isInertDisabled) makeHiddenViewsInert();
 }
 
 registerRootComponent(DevRoot);

@@ -9,6 +9,8 @@ export interface LaunchOptions {
   /** A browser always reports a font scale of 1. */
   systemTextScale?: number;
   isDevTabHidden?: boolean;
+  /** `inert` restyles a whole screen, a cost that a phone does not have. */
+  isInertDisabled?: boolean;
   fault?: FaultName;
 }
 

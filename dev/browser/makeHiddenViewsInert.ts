@@ -3,9 +3,6 @@
 const OUTDATED_VIEWS_SELECTOR =
   '[aria-hidden="true"]:not([inert]):has([tabindex], input), [inert]:not([aria-hidden="true"])';
 
-/** The attribute restyles a whole screen, so it is set after the tap has painted. */
-const UPDATE_DELAY_MS = 150;
-
 function updateInertViews(): void {
   document
     .querySelectorAll(OUTDATED_VIEWS_SELECTOR)
@@ -17,11 +14,7 @@ function updateInertViews(): void {
  * moves keyboard focus into it, unless it is also `inert`.
  */
 export function makeHiddenViewsInert(): void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  new MutationObserver(() => {
-    clearTimeout(timer);
-    timer = setTimeout(updateInertViews, UPDATE_DELAY_MS);
-  }).observe(document.body, {
+  new MutationObserver(updateInertViews).observe(document.body, {
     subtree: true,
     childList: true,
     attributeFilter: ['aria-hidden'],

@@ -6,6 +6,8 @@ import type { ScreenStates } from './ScreenState';
 async function searchReference(page: Page, query: string, ...buttonNames: RegExp[]) {
   await pressTab(page, 'Reference');
   await page.getByRole('searchbox').fill(query);
+  // The results render after the keystroke, and replace the letter index.
+  await page.getByRole('button', { name: 'Jump to a letter' }).waitFor({ state: 'detached' });
   await pressButtons(page, ...buttonNames);
 }
 

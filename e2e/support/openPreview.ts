@@ -54,9 +54,21 @@ function listStoredValues({
  * START_TIME_MS. After that, `page.reload()` relaunches the app with the data that it saved.
  */
 export async function openPreview(page: Page, options: PreviewOptions = {}) {
-  const { randomSeed = SEED, systemTextScale, isDevTabHidden = true, fault } = options;
+  const {
+    randomSeed = SEED,
+    systemTextScale,
+    isDevTabHidden = true,
+    isInertDisabled,
+    fault,
+  } = options;
   const { isPremium = false, storeState, theme = 'light' } = options;
-  const launchOptions: LaunchOptions = { randomSeed, systemTextScale, isDevTabHidden, fault };
+  const launchOptions: LaunchOptions = {
+    randomSeed,
+    systemTextScale,
+    isDevTabHidden,
+    isInertDisabled,
+    fault,
+  };
   const initialDeviceState: InitialDeviceState = {
     nowMs: START_TIME_MS,
     storeState: { ownsLifetime: isPremium, ...storeState },
