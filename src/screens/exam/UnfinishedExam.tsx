@@ -20,7 +20,7 @@ export function UnfinishedExam({ attempt }: { attempt: ExamAttempt }): ReactNode
   const discardExam = useGuardedHandler(() => dispatch(examDiscarded({ attemptId: attempt.id })));
   return (
     <>
-      <Notice tone="warning" message="Finish, submit or discard your current exam first." />
+      <Notice tone="warning" message="You have an unfinished exam." />
       <ListCard>
         <ActiveExamRow attempt={attempt} />
         <Row canWrap justify="center">

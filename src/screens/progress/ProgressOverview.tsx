@@ -33,7 +33,7 @@ export function ProgressOverview(): ReactNode {
       />
       {dueCount > 0 && (
         <AppText variant="caption" color="secondaryText" align="center">
-          Missed and new items come first. Other due items wait in Review.
+          Misses and new items come first. Review has the rest.
         </AppText>
       )}
       <Card>
