@@ -6,7 +6,7 @@ import { selectIsPremium } from '../state/entitlement/entitlementSlice';
 import type { RootState } from '../state/types';
 
 /**
- * Notifies the selectors of a screen only while it is focused, and once when it regains focus.
+ * Notifies the selectors of a screen while it is focused, on focus, and when `premium` changes.
  * Otherwise each answer would recompute the statistics of every mounted tab.
  */
 export function FocusedStoreProvider({ children }: { children: ReactNode }): ReactNode {

@@ -54,8 +54,8 @@ function MissingAttempts({ readiness }: { readiness: InsufficientAttempts }): Re
       <AppText variant="title">{formatCount(missingCount, 'more question')} needed</AppText>
       <ProgressBar part={attemptCount} total={attemptCount + missingCount} />
       <AppText variant="caption" color="secondaryText">
-        An estimate takes your first try at {MIN_ATTEMPT_COUNT} questions, with a recent one from
-        every domain. Repeats, cards, drills and matching do not count.
+        An estimate takes your first try at {MIN_ATTEMPT_COUNT} questions, with one from every
+        domain. Repeats, cards, drills and matching do not count.
       </AppText>
       <Button
         label={`Answer ${formatCount(missingCount, 'question')}`}
