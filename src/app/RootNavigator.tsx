@@ -42,8 +42,8 @@ function renderScreenLayout({ children }: { children: ReactElement }): ReactElem
 
 export function RootNavigator(): ReactNode {
   const dispatch = useAppDispatch();
-  const { dark, palette } = useAppTheme();
-  const baseTheme = dark ? DarkTheme : DefaultTheme;
+  const { isDark, palette } = useAppTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: palette.background } };
   return (
     <NavigationContainer theme={theme} onStateChange={() => dispatch(refreshTime())}>

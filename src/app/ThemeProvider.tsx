@@ -6,7 +6,8 @@ import { PaperProvider } from 'react-native-paper';
 
 import type { Settings } from '../core/settings';
 import { Column } from '../ui/Stack';
-import { createTheme } from '../ui/theme/theme';
+import { createPaperTheme } from '../ui/theme/paperTheme';
+import { AppThemeContext, createTheme } from '../ui/theme/theme';
 
 /** The current value of `Services.systemTextScale`. */
 export const SystemTextScaleContext = createContext(1);
@@ -26,12 +27,14 @@ export function ThemeProvider({ theme, textScale, children }: ThemeProviderProps
   useEffect(() => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme), [theme]);
 
   return (
-    <PaperProvider theme={appTheme}>
-      <StatusBar style={barStyle} />
-      <NavigationBar style={barStyle} />
-      <Column isFlexible style={{ backgroundColor: appTheme.palette.background }}>
-        {children}
-      </Column>
-    </PaperProvider>
+    <AppThemeContext value={appTheme}>
+      <PaperProvider theme={createPaperTheme(appTheme)}>
+        <StatusBar style={barStyle} />
+        <NavigationBar style={barStyle} />
+        <Column isFlexible style={{ backgroundColor: appTheme.palette.background }}>
+          {children}
+        </Column>
+      </PaperProvider>
+    </AppThemeContext>
   );
 }

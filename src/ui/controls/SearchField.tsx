@@ -17,7 +17,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, onSearch }: SearchFieldProps): ReactNode {
   const [text, setText] = useState('');
-  const { palette, textScale, hasLargeText, dark } = useAppTheme();
+  const { palette, textScale, hasLargeText, isDark } = useAppTheme();
 
   function handleTextChange(nextText: string): void {
     setText(nextText);
@@ -35,7 +35,7 @@ export function SearchField({ label, onSearch }: SearchFieldProps): ReactNode {
       autoCorrect={false}
       autoCapitalize="none"
       allowFontScaling={false}
-      keyboardAppearance={dark ? 'dark' : 'light'}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
       icon={() => <Icon name="magnify" color="secondaryText" size={24} />}
       // Paper's own clear button is under 48 dp, and screen readers find it while it is invisible.
       right={() =>

@@ -1,21 +1,16 @@
+import { createContext, use } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
 
 import { createRecord } from '../../core/collections';
 import { DARK_PALETTE, LIGHT_PALETTE, type ColorName, type Palette } from './palettes';
-import { FONT_FAMILIES, TEXT_VARIANTS, type TextVariant } from './tokens';
+import { TEXT_VARIANTS, type TextVariant } from './tokens';
 
 const LARGE_TEXT_SCALE = 1.4;
 const TEXT_VARIANT_NAMES = Object.keys(TEXT_VARIANTS) as TextVariant[];
 const COLOR_NAMES = Object.keys(LIGHT_PALETTE) as ColorName[];
 
-interface AppTheme extends MD3Theme {
+export interface AppTheme {
+  isDark: boolean;
   palette: Palette;
   /** The system's text scale multiplied by the app's. */
   textScale: number;
@@ -33,10 +28,9 @@ interface FontStyle {
 }
 
 export function createTheme(isDark: boolean, textScale: number): AppTheme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
   return {
-    ...baseTheme,
+    isDark,
     palette,
     textScale,
     hasLargeText: textScale >= LARGE_TEXT_SCALE,
@@ -49,33 +43,15 @@ export function createTheme(isDark: boolean, textScale: number): AppTheme {
     textColorStyles: StyleSheet.create(
       createRecord(COLOR_NAMES, (name) => ({ color: palette[name] })),
     ),
-    fonts: configureFonts({
-      config: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 },
-    }),
-    colors: {
-      ...baseTheme.colors,
-      primary: palette.primary,
-      onPrimary: palette.onTone,
-      primaryContainer: palette.primaryContainer,
-      onPrimaryContainer: palette.primary,
-      background: palette.background,
-      onBackground: palette.text,
-      surface: palette.surface,
-      surfaceVariant: palette.surface,
-      onSurface: palette.text,
-      onSurfaceVariant: palette.secondaryText,
-      outline: palette.outline,
-      outlineVariant: palette.outline,
-      error: palette.error,
-      errorContainer: palette.errorContainer,
-      backdrop: palette.backdrop,
-      elevation: { ...baseTheme.colors.elevation, level3: palette.surface },
-    },
   };
 }
 
+export const AppThemeContext = createContext<AppTheme | null>(null);
+
 export function useAppTheme(): AppTheme {
-  return useTheme<AppTheme>();
+  const theme = use(AppThemeContext);
+  if (!theme) throw new Error('useAppTheme requires an AppThemeContext provider');
+  return theme;
 }
 
 /** Applies `textScale` to `variant`. Text that uses the result sets `allowFontScaling` to false. */
