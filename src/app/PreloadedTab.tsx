@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+
+import { usePreload } from '../ui/usePreload';
 
 const PRELOAD_DELAY_MS = 1000;
 
@@ -12,14 +14,6 @@ function DeferredError({ error }: FallbackProps): ReactNode {
 
 /** Mounts a tab when it is opened, or earlier in an interruptible render, so that opening it is quick. */
 export function PreloadedTab({ children }: { children: ReactNode }): ReactNode {
-  const isFocused = useIsFocused();
-  const [isMounted, setIsMounted] = useState(isFocused);
-  if (isFocused && !isMounted) setIsMounted(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setIsMounted(true)), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const isMounted = usePreload(useIsFocused(), PRELOAD_DELAY_MS);
   return isMounted && <ErrorBoundary FallbackComponent={DeferredError}>{children}</ErrorBoundary>;
 }

@@ -1,6 +1,11 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-/** Mounts `children` in a background render, so that the tap that shows them paints first. */
+/**
+ * Mounts `children` in an interruptible render, so that the tap that shows them paints first. Unlike
+ * with `useDeferredValue`, a nested Deferred waits for one more render.
+ */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children;
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => startTransition(() => setIsMounted(true)), []);
+  return isMounted && children;
 }

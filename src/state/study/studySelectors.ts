@@ -18,7 +18,7 @@ import { selectBookmarks } from '../bookmarks';
 import { selectToday } from '../clock';
 import { selectIsPremium } from '../entitlement/entitlementSlice';
 import type { RootState } from '../types';
-import { selectFeedbackItemId } from './sessionViewSlice';
+import { selectFeedbackItemId, selectIsCardRevealed } from './sessionViewSlice';
 
 export function selectContentIndex(_state: RootState, contentIndex: ContentIndex): ContentIndex {
   return contentIndex;
@@ -53,6 +53,11 @@ export const selectCurrentSessionItem = createSelector(
     return session?.state === 'active' ? listUnansweredItems(session)[0] : undefined;
   },
 );
+
+/** Selects false for every card but the current one. */
+export function selectIsItemRevealed(state: RootState, itemId: string): boolean {
+  return selectIsCardRevealed(state) && selectCurrentSessionItem(state)?.itemId === itemId;
+}
 
 export const selectStudyContext = createSelector(
   [selectContentIndex, selectProgress, selectBookmarks, selectIsPremium, selectToday],

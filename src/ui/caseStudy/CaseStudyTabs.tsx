@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { CaseStudy } from '../../core/content/types';
 import { Button } from '../Button';
+import { Layer } from '../layout/Layer';
 import { ScreenControls, ScreenFooter } from '../layout/ScreenBars';
 import { ScreenBody } from '../layout/ScreenBody';
 import { Column } from '../Stack';
@@ -25,14 +25,9 @@ function TabPanel({ isVisible, children }: { isVisible: boolean; children: React
   if (isVisible && !wasVisible) setWasVisible(true);
   if (!wasVisible) return null;
   return (
-    <View
-      role="tabpanel"
-      collapsable={false}
-      aria-hidden={!isVisible}
-      style={[styles.panel, !isVisible && styles.hiddenPanel]}
-    >
+    <Layer role="tabpanel" isVisible={isVisible}>
       {children}
-    </View>
+    </Layer>
   );
 }
 
@@ -86,8 +81,3 @@ export function CaseStudyTabs({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { position: 'absolute', inset: 0, zIndex: 1 },
-  hiddenPanel: { opacity: 0, zIndex: 0, pointerEvents: 'none' },
-});

@@ -79,7 +79,7 @@ export function SwipeCard({
   }
 
   const swipeGesture = usePanGesture({
-    testID: 'cardSwipe',
+    testID: `cardSwipe${remainingCount}`,
     enabled: isEnabled,
     activeOffsetX: [-16, 16],
     failOffsetY: [-16, 16],

@@ -1,19 +1,28 @@
 import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { getExamPace } from '../../../core/exam/examClock';
 import { countAnswered } from '../../../core/exam/examResults';
-import type { ExamAttempt } from '../../../core/exam/types';
 import { formatMinutes } from '../../../core/format';
 import { getElapsedMs } from '../../../core/stopwatch';
 import { selectNowMs } from '../../../state/clock';
+import { selectActiveExam } from '../../../state/exam/examSelectors';
 import { useAppSelector } from '../../../state/hooks';
+import type { RootState } from '../../../state/types';
 import { Badge } from '../../../ui/Badge';
 
-export function ExamPaceBadge({ attempt }: { attempt: ExamAttempt }): ReactNode {
-  const elapsedMs = useAppSelector((state) => getElapsedMs(attempt.stopwatch, selectNowMs(state)));
+function selectPaceBadge(state: RootState): { label: string; tone: 'warning' | 'success' } | null {
+  const attempt = selectActiveExam(state);
+  if (!attempt) return null;
+  const elapsedMs = getElapsedMs(attempt.stopwatch, selectNowMs(state));
   const { status, differenceMs } = getExamPace(countAnswered(attempt.questions), elapsedMs);
-  const label = status === 'onPace' ? 'On pace' : `${formatMinutes(differenceMs)} ${status}`;
-  return (
-    <Badge icon="speedometer" tone={status === 'behind' ? 'warning' : 'success'} label={label} />
-  );
+  return {
+    label: status === 'onPace' ? 'On pace' : `${formatMinutes(differenceMs)} ${status}`,
+    tone: status === 'behind' ? 'warning' : 'success',
+  };
+}
+
+export function ExamPaceBadge(): ReactNode {
+  const badge = useAppSelector(selectPaceBadge, shallowEqual);
+  return badge && <Badge icon="speedometer" {...badge} />;
 }
