@@ -161,6 +161,18 @@ describe('a double tap', () => {
     expect(screen.getByRole('heading', { name: '2 of 3' })).toBeOnTheScreen();
   });
 
+  test.each([
+    ['Flag question', 'Remove flag'],
+    ['Strike out option B', 'Restore option B'],
+  ])('on "%s" does not undo it', async (name, undoName) => {
+    await renderRunningExam({ questions });
+
+    await pressButtonAfter(TAP_INTERVAL_MS, name);
+    await pressButtonAfter(80, undoName);
+
+    expect(screen.getByRole('button', { name: undoName })).toBeOnTheScreen();
+  });
+
   test('on a grid cell does not select the option that appears under it', async () => {
     const app = await renderRunningExam({ questions });
     await pressButton('All questions');

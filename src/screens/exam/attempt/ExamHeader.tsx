@@ -6,6 +6,7 @@ import { pauseExam } from '../../../state/exam/examThunks';
 import { useAppDispatch } from '../../../state/hooks';
 import { IconButton } from '../../../ui/IconButton';
 import { BackHeader } from '../../shared/BackHeader';
+import { useGuardedHandler } from '../../shared/useGuardedHandler';
 import { ExamCountdown } from './ExamCountdown';
 import { useHasCompactToolbar } from './useHasCompactToolbar';
 
@@ -18,6 +19,7 @@ export function ExamHeader({ attempt, onOpenGrid }: ExamHeaderProps): ReactNode 
   const { id: attemptId, currentIndex, questions } = attempt;
   const dispatch = useAppDispatch();
   const isCompact = useHasCompactToolbar();
+  const toggleFlag = useGuardedHandler(() => dispatch(examFlagToggled({ attemptId })));
   const isFlagged = questions[currentIndex]?.isFlagged ?? false;
   const separator = isCompact ? '/' : ' of ';
   return (
@@ -27,7 +29,7 @@ export function ExamHeader({ attempt, onOpenGrid }: ExamHeaderProps): ReactNode 
         icon={isFlagged ? 'flag' : 'flag-outline'}
         label={isFlagged ? 'Remove flag' : 'Flag question'}
         color={isFlagged ? 'warning' : 'text'}
-        onPress={() => dispatch(examFlagToggled({ attemptId }))}
+        onPress={toggleFlag}
       />
       {!isCompact && (
         <IconButton icon="view-grid-outline" label="All questions" onPress={onOpenGrid} />
