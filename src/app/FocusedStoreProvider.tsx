@@ -1,33 +1,26 @@
-import { useMemo, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { Provider, useStore } from 'react-redux';
 
 import { useAppNavigation } from '../screens/navigation';
-import { selectIsPremium } from '../state/entitlement/entitlementSlice';
+import { createPausableStore } from '../state/createPausableStore';
 import type { RootState } from '../state/types';
 
 /**
- * Notifies the selectors of a screen while it is focused, on focus, and when `premium` changes.
- * Otherwise each answer would recompute the statistics of every mounted tab.
+ * Runs the selectors of a screen only while it is focused. Otherwise each answer would recompute
+ * the statistics of every mounted tab. A screen that regains focus paints first, and then updates.
  */
 export function FocusedStoreProvider({ children }: { children: ReactNode }): ReactNode {
   const store = useStore<RootState>();
   const navigation = useAppNavigation();
-  const focusedStore = useMemo(() => {
-    function subscribe(listener: () => void): () => void {
-      const unsubscribeFromFocus = navigation.addListener('focus', listener);
-      let wasPremium = selectIsPremium(store.getState());
-      const unsubscribeFromStore = store.subscribe(() => {
-        // A hidden screen must not keep text that has become locked.
-        const isPremium = selectIsPremium(store.getState());
-        if (navigation.isFocused() || isPremium !== wasPremium) listener();
-        wasPremium = isPremium;
-      });
-      return () => {
-        unsubscribeFromFocus();
-        unsubscribeFromStore();
-      };
-    }
-    return { ...store, subscribe };
-  }, [store, navigation]);
-  return <Provider store={focusedStore}>{children}</Provider>;
+  const [screenStore] = useState(() => createPausableStore(store, () => navigation.isFocused()));
+  const isFocused = useIsFocused();
+  const isFocusPainted = useDeferredValue(isFocused) && isFocused;
+
+  useEffect(() => {
+    if (isFocusPainted) screenStore.resume();
+    else screenStore.pause();
+  }, [screenStore, isFocusPainted]);
+
+  return <Provider store={screenStore}>{children}</Provider>;
 }
