@@ -1,9 +1,9 @@
 import { getItemMode } from '../../src/core/content/contentItem';
 import { toAnswerResult } from '../../src/core/session/grading';
 import { DEFAULT_PACE } from '../../src/core/session/pace';
+import type { DraftFactory } from '../../src/core/session/sessionDrafts';
 import { resolveSessionItem } from '../../src/core/session/sessionItems';
 import { toLocalDate, toTimestamp } from '../../src/core/time';
-import type { DraftFactory } from '../../src/state/study/sessionThunks';
 import { answerSubmitted, sessionStarted } from '../../src/state/study/studySlice';
 import type { ScenarioBuilder } from './ScenarioBuilder';
 

@@ -1,8 +1,7 @@
 import type { ContentItem, TermItem } from '../../src/core/content/contentItem';
 import { createMatchingRounds } from '../../src/core/session/matchingRounds';
-import { createItemsDraft } from '../../src/core/session/sessionDrafts';
+import { createItemsDraft, type DraftFactory } from '../../src/core/session/sessionDrafts';
 import { listRoundItems } from '../../src/core/session/sessionItems';
-import type { DraftFactory } from '../../src/state/study/sessionThunks';
 import { addBookmarks } from './addBookmarks';
 import { addSession } from './addSession';
 import { defineScenario, type Scenario } from './ScenarioBuilder';

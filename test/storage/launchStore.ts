@@ -5,7 +5,7 @@ import { createAppStore } from '../../src/state/createAppStore';
 import { connectServices } from '../../src/state/lifecycle';
 import { selectStorageStatus } from '../../src/state/persistence/storageStatusSlice';
 import { revealCard, submitAnswer, undoLastGrade } from '../../src/state/study/answerThunks';
-import { startSession } from '../../src/state/study/sessionThunks';
+import { prepareDraftContext, startSession } from '../../src/state/study/sessionThunks';
 import { selectCurrentSessionItem } from '../../src/state/study/studySelectors';
 import type { AppThunk } from '../../src/state/types';
 import { selectUserData } from '../../src/state/userData';
@@ -33,7 +33,7 @@ export function launchStore(services: TestServices) {
 
   function startCardSession(cardIds = CARD_IDS) {
     const cards = cardIds.map((cardId) => contentIndex.itemById.get(cardId));
-    dispatchInput(startSession((context) => createItemsDraft(context, 'mode', cards)));
+    dispatchInput(startSession(createItemsDraft(dispatch(prepareDraftContext()), 'mode', cards)));
   }
 
   /** Does nothing without an active session. */

@@ -5,7 +5,7 @@ import type { CalculationType } from '../calculations/types';
 import { createRange, groupBy } from '../collections';
 import type { ContentItem } from '../content/contentItem';
 import type { DomainFilter } from '../content/types';
-import { computeDomainStats } from '../progress/stats';
+import { computeDomainStats, type DomainStats } from '../progress/stats';
 import { findSuggestedDomain } from '../progress/suggestion';
 import type { RandomSource } from '../random';
 import { interleaveDomains, orderByPriority } from '../selection/ordering';
@@ -21,6 +21,8 @@ const FALLBACK_TERM_COUNT = 20;
 export interface DraftContext extends StudyContext {
   random: RandomSource;
 }
+
+export type DraftFactory = (context: DraftContext) => SessionDraft;
 
 export interface SessionSetup {
   mode: StudyMode;
@@ -82,10 +84,12 @@ export function createModeDraft(
 }
 
 /** Draws from the suggested domain, or from all domains when every accessible item is mastered. */
-export function createQuickDraft(context: DraftContext): SessionDraft {
-  const { contentIndex, progress } = context;
-  const domainFilter =
-    findSuggestedDomain(context, computeDomainStats(contentIndex, progress))?.domain.id ?? 'all';
+export function createQuickDraft(
+  context: DraftContext,
+  domainStats: DomainStats[] = computeDomainStats(context.contentIndex, context.progress),
+): SessionDraft {
+  const { contentIndex } = context;
+  const domainFilter = findSuggestedDomain(context, domainStats)?.domain.id ?? 'all';
   const pool =
     domainFilter === 'all'
       ? contentIndex.practiceItems

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { formatPercent } from '../../core/format';
 import { createQuickDraft, QUICK_SESSION_LENGTH } from '../../core/session/sessionDrafts';
 import { useContentSelector } from '../../state/hooks';
-import { selectSuggestedDomain } from '../../state/study/studySelectors';
+import { selectDomainStats, selectSuggestedDomain } from '../../state/study/studySelectors';
 import { Button } from '../../ui/Button';
 import { ProgressRing } from '../../ui/indicators/ProgressRing';
 import { useStartSession } from '../shared/useStartSession';
@@ -13,6 +13,7 @@ import { SuggestionFrame } from './SuggestionFrame';
 export function SuggestionCard({ isFeatured }: { isFeatured: boolean }): ReactNode {
   const startSession = useStartSession();
   const suggestion = useContentSelector(selectSuggestedDomain);
+  const domainStats = useContentSelector(selectDomainStats);
   if (!suggestion) return <AllMasteredCard isFeatured={isFeatured} />;
 
   const { domain, itemCount, masteredCount, learningCount } = suggestion;
@@ -41,7 +42,7 @@ export function SuggestionCard({ isFeatured }: { isFeatured: boolean }): ReactNo
         variant={isFeatured ? 'featured' : 'secondary'}
         icon="play"
         label={`Quick session · ${QUICK_SESSION_LENGTH} items`}
-        onPress={() => startSession(createQuickDraft)}
+        onPress={() => startSession((context) => createQuickDraft(context, domainStats))}
       />
     </SuggestionFrame>
   );

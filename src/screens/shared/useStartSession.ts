@@ -1,6 +1,7 @@
+import type { DraftFactory } from '../../core/session/sessionDrafts';
 import { showToast } from '../../state/feedback';
 import { useAppDispatch } from '../../state/hooks';
-import { startSession, type DraftFactory } from '../../state/study/sessionThunks';
+import { prepareDraftContext, startSession } from '../../state/study/sessionThunks';
 import { useAppNavigation } from '../navigation';
 import { useGuardedHandler } from './useGuardedHandler';
 
@@ -9,9 +10,14 @@ export function useOpenSession(): (createDraft: DraftFactory) => void {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   return (createDraft) => {
-    if (dispatch(startSession(createDraft)))
-      navigation.navigate('Session', undefined, { pop: true });
-    else dispatch(showToast('info', 'No unlocked items here'));
+    const draft = createDraft(dispatch(prepareDraftContext()));
+    if (draft.items.length === 0) {
+      dispatch(showToast('info', 'No unlocked items here'));
+      return;
+    }
+    // Navigating first unfocuses the calling screen, so that it does not render the new session.
+    navigation.navigate('Session', undefined, { pop: true });
+    dispatch(startSession(draft));
   };
 }
 

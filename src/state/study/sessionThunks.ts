@@ -9,8 +9,6 @@ import { itemStopwatchRestarted } from './sessionViewSlice';
 import { selectActiveSession, selectStudyContext } from './studySelectors';
 import { sessionResumed, sessionStarted } from './studySlice';
 
-export type DraftFactory = (context: DraftContext) => SessionDraft;
-
 /** Updates the date and the entitlement from the clock, and returns the inputs of selection. */
 export function prepareDraftContext(): AppThunk<DraftContext> {
   return (dispatch, getState, { clock, contentIndex, random }) => {
@@ -20,15 +18,12 @@ export function prepareDraftContext(): AppThunk<DraftContext> {
   };
 }
 
-/** Abandons the active session and starts a new one. Returns false, and does neither, for an empty draft. */
-export function startSession(createDraft: DraftFactory): AppThunk<boolean> {
+/** Abandons the active session and starts a new one. */
+export function startSession(draft: SessionDraft): AppThunk {
   return (dispatch, _getState, { clock, generateId }) => {
-    const draft = createDraft(dispatch(prepareDraftContext()));
-    if (draft.items.length === 0) return false;
     const nowMs = clock.getNowMs();
     dispatch(sessionStarted({ ...draft, id: generateId(), startedAt: toTimestamp(nowMs) }));
     dispatch(itemStopwatchRestarted(nowMs));
-    return true;
   };
 }
 

@@ -1,3 +1,5 @@
+import { current } from '@reduxjs/toolkit';
+
 import { sortBy } from '../../core/collections';
 import { addAnswer } from '../../core/progress/answerTotals';
 import { applyAnswer, isMastered, type ItemAnswer } from '../../core/progress/leitner';
@@ -79,22 +81,21 @@ export function recordExam(
   }
 }
 
-export function endSession(
-  session: Session,
-  state: 'completed' | 'abandoned',
-  endedAt: string,
-): void {
+export function completeSession(session: Session, endedAt: string): void {
   if (session.state !== 'active') return;
-  session.state = state;
+  session.state = 'completed';
   session.endedAt = endedAt;
 }
 
 export function completeSessionIfAnswered(session: Session, endedAt: string): void {
-  if (session.answers.length >= session.items.length) endSession(session, 'completed', endedAt);
+  if (session.answers.length >= session.items.length) completeSession(session, endedAt);
 }
 
-/** Deletes the oldest sessions, leaving room for the one that is about to start. */
-export function pruneSessions(state: StudyState): void {
-  const sessions = sortBy(Object.values(state.sessions), ({ startedAt }) => startedAt);
+/** Abandons the active session and deletes the oldest ones, before a new one starts at `startedAt`. */
+export function retireSessions(state: StudyState, startedAt: string): void {
+  // Iterating the draft itself would create a proxy for every session.
+  const sessions = sortBy(Object.values(current(state.sessions)), (session) => session.startedAt);
+  for (const session of sessions.filter((session) => session.state === 'active'))
+    state.sessions[session.id] = { ...session, state: 'abandoned', endedAt: startedAt };
   for (const { id } of sessions.slice(0, 1 - MAX_FINISHED_SESSION_COUNT)) delete state.sessions[id];
 }
