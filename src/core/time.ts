@@ -24,6 +24,10 @@ export function parseLocalDate(date: LocalDate): Date {
   return parseISO(date);
 }
 
+export function getDayStartTimestamp(date: LocalDate): string {
+  return parseLocalDate(date).toISOString();
+}
+
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseLocalDate(date), dayCount));
 }

@@ -6,7 +6,7 @@ import type { DailyActivity } from '../progress/types';
 import { estimateDurationMs, type Pace } from '../session/pace';
 import type { Session } from '../session/types';
 import type { StudyContext } from '../studyContext';
-import { MINUTE_MS, toLocalDate, type LocalDate } from '../time';
+import { addLocalDays, getDayStartTimestamp, MINUTE_MS, type LocalDate } from '../time';
 import { hasPlanItems, listPlanItems } from './planItems';
 
 const FINAL_WEEK_DAY_COUNT = 7;
@@ -42,8 +42,10 @@ export function computeDailyGoal(
 ): DailyGoal {
   const goalMs = dailyMinutes * MINUTE_MS;
   const { msTaken, answerCount } = sumActivity([todayActivity]);
+  const dayStart = getDayStartTimestamp(today);
+  const dayEnd = getDayStartTimestamp(addLocalDays(today, 1));
   const planSessions = sessions.filter(
-    ({ source, startedAt }) => source === 'plan' && toLocalDate(new Date(startedAt)) === today,
+    ({ source, startedAt }) => source === 'plan' && startedAt >= dayStart && startedAt < dayEnd,
   );
   // A time zone change can move `startedAt` to another date, but the answers keep theirs.
   const hasCompletedSession = planSessions.some(

@@ -1,5 +1,5 @@
 import type { ItemMode } from '../content/contentItem';
-import { addLocalDays, parseLocalDate, type LocalDate } from '../time';
+import { addLocalDays, getDayStartTimestamp, type LocalDate } from '../time';
 import { MAX_BOX, type AnswerResult, type ItemProgress } from './types';
 
 export const MASTERED_BOX = 3;
@@ -53,7 +53,7 @@ export function createDuePredicate(
   today: LocalDate,
 ): (itemProgress: ItemProgress | undefined) => boolean {
   const cutoffByBox = INTERVAL_DAYS_BY_BOX.map((intervalDays) =>
-    parseLocalDate(addLocalDays(today, 1 - intervalDays)).toISOString(),
+    getDayStartTimestamp(addLocalDays(today, 1 - intervalDays)),
   );
   return (itemProgress) =>
     itemProgress !== undefined && itemProgress.lastSeenAt < (cutoffByBox[itemProgress.box] ?? '');
