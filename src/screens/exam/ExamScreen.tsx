@@ -7,17 +7,21 @@ import type { ScreenProps } from '../navigation';
 import { ActiveExam } from './attempt/ActiveExam';
 import { ExamResults } from './results/ExamResults';
 
+function AttemptView({ attemptId }: { attemptId: string }): ReactNode {
+  const attempt = useAppSelector((state) => selectExamAttempt(state, attemptId));
+  if (!attempt) return null;
+  return attempt.submittedAt === null ? (
+    <ActiveExam attempt={attempt} />
+  ) : (
+    <ExamResults attempt={attempt} />
+  );
+}
+
 /** Shows an attempt: its questions while it is active, and its results once it is submitted. */
 export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactNode {
-  const attempt = useAppSelector((state) => selectExamAttempt(state, route.params.attemptId));
-  if (!attempt) return null;
   return (
     <Screen>
-      {attempt.submittedAt === null ? (
-        <ActiveExam attempt={attempt} />
-      ) : (
-        <ExamResults attempt={attempt} />
-      )}
+      <AttemptView attemptId={route.params.attemptId} />
     </Screen>
   );
 }

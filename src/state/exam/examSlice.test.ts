@@ -38,5 +38,7 @@ test('the selected option cannot be struck out', () => {
 });
 
 test.each([-1, 1])('opening the out-of-range index %i is ignored', (questionIndex) => {
-  expect(reduceAttempt({}, examQuestionOpened({ attemptId, questionIndex })).currentIndex).toBe(0);
+  expect(
+    reduceAttempt({}, examQuestionOpened({ attemptId, questionIndex, nowMs: 0 })).currentIndex,
+  ).toBe(0);
 });

@@ -74,9 +74,8 @@ export function resumeExam(attemptId: string): AppThunk {
 }
 
 export function openExamQuestion(attemptId: string, questionIndex: number): AppThunk {
-  return (dispatch) => {
-    dispatch(checkpointExamClock());
-    dispatch(examQuestionOpened({ attemptId, questionIndex }));
+  return (dispatch, _getState, { clock }) => {
+    dispatch(examQuestionOpened({ attemptId, questionIndex, nowMs: clock.getNowMs() }));
   };
 }
 
