@@ -1,12 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useAppDispatch } from '../../state/hooks';
-import {
-  exportBackup,
-  pickBackup,
-  resetProgress,
-  type PickBackupResult,
-} from '../../state/userData';
+import { exportBackup, pickBackup, type PickBackupResult } from '../../state/userData';
 import { SectionHeading } from '../../ui/layout/Headings';
 import { ListCard } from '../../ui/lists/ListCard';
 import { ListRow } from '../../ui/lists/ListRow';
@@ -14,6 +9,7 @@ import { AppDialog } from '../../ui/overlays/AppDialog';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
 import { useGuardedHandler } from '../shared/useGuardedHandler';
 import { ImportDialog } from './ImportDialog';
+import { ResetDialog } from './ResetDialog';
 
 export function DataSection(): ReactNode {
   const dispatch = useAppDispatch();
@@ -31,10 +27,6 @@ export function DataSection(): ReactNode {
   }
 
   const openResetDialog = useGuardedHandler(() => setDialog('reset'));
-  const handleReset = useGuardedHandler(() => {
-    setDialog(null);
-    dispatch(resetProgress());
-  });
 
   return (
     <>
@@ -68,19 +60,7 @@ export function DataSection(): ReactNode {
           onDismiss={() => setDialog(null)}
         />
       )}
-      {dialog === 'reset' && (
-        <AppDialog
-          title="Reset all progress?"
-          message="This deletes your answers, sessions, exam attempts and bookmarks, and cannot be undone. Premium and your settings stay."
-          confirmation={{
-            label: 'Delete my progress',
-            variant: 'destructive',
-            onPress: handleReset,
-          }}
-          dismissLabel="Cancel"
-          onDismiss={() => setDialog(null)}
-        />
-      )}
+      {dialog === 'reset' && <ResetDialog onDismiss={() => setDialog(null)} />}
     </>
   );
 }

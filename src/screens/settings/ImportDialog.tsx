@@ -5,6 +5,7 @@ import { useAppDispatch } from '../../state/hooks';
 import { importBackup, type PickBackupResult } from '../../state/userData';
 import { Notice } from '../../ui/Notice';
 import { AppDialog } from '../../ui/overlays/AppDialog';
+import { useBusyAction } from './useBusyAction';
 
 const IMPORT_ERROR_MESSAGES = {
   empty: 'The file is empty.',
@@ -25,17 +26,16 @@ function ImportConfirmation({
   onDismiss: () => void;
 }): ReactNode {
   const dispatch = useAppDispatch();
-
-  function handleImport(): void {
+  const { isBusy, start } = useBusyAction(() => {
     onDismiss();
     dispatch(importBackup(backup));
-  }
+  });
 
   return (
     <AppDialog
       title="Import this backup?"
       message={describeBackup(backup)}
-      confirmation={{ label: 'Replace my data', variant: 'destructive', onPress: handleImport }}
+      confirmation={{ label: 'Replace my data', variant: 'destructive', isBusy, onPress: start }}
       dismissLabel="Cancel"
       onDismiss={onDismiss}
     >

@@ -16,7 +16,7 @@ interface AppDialogProps {
   title: string;
   message: string;
   children?: ReactNode;
-  confirmation?: { label: string; onPress: () => void; variant?: 'destructive' };
+  confirmation?: { label: string; onPress: () => void; variant?: 'destructive'; isBusy?: boolean };
   dismissLabel: string;
   onDismiss: () => void;
 }
