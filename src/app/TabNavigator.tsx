@@ -36,7 +36,7 @@ const TABS = [
   { name: 'Settings', component: SettingsScreen, icon: 'cog-outline', selectedIcon: 'cog' },
 ] as const;
 
-function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+function NavigationTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   return (
     <TabBar
       tabs={TABS}
@@ -44,6 +44,10 @@ function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
       onSelect={(name) => navigation.navigate(name)}
     />
   );
+}
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return <NavigationTabBar {...props} />;
 }
 
 function renderTabLayout({ children }: { children: ReactElement }): ReactElement {

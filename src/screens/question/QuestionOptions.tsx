@@ -53,8 +53,9 @@ export function QuestionOptions({
           text={option.text}
           status={getStatus(option)}
           note={getNote(option)}
-          onPress={onSelect && !isGraded ? () => onSelect(option.index) : undefined}
-          onToggleStrike={onToggleStrike && (() => onToggleStrike(option.index))}
+          optionIndex={option.index}
+          onSelect={isGraded ? undefined : onSelect}
+          onToggleStrike={onToggleStrike}
         />
       ))}
     </Column>

@@ -4,6 +4,7 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '../AppText';
+import { Deferred } from '../Deferred';
 import type { Tone } from '../theme/palettes';
 import { getFontStyle, useAppTheme } from '../theme/theme';
 import { useAnimatedFraction } from './useAnimatedFraction';
@@ -31,6 +32,46 @@ interface ProgressRingProps {
   tone: Tone | 'featured';
 }
 
+interface RingDrawingProps {
+  part: number;
+  total: number;
+  diameter: number;
+  strokeWidth: number;
+  trackColor: string;
+  arcColor: string;
+}
+
+function RingDrawing({
+  part,
+  total,
+  diameter,
+  strokeWidth,
+  trackColor,
+  arcColor,
+}: RingDrawingProps): ReactNode {
+  const center = diameter / 2;
+  const circle = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth, fill: 'none' };
+  const circumference = 2 * Math.PI * circle.r;
+  const fraction = useAnimatedFraction(part, total);
+  const arcProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - fraction.get()),
+  }));
+  return (
+    <Svg width={diameter} height={diameter} style={styles.drawing}>
+      <Circle {...circle} stroke={trackColor} />
+      {part > 0 && (
+        <AnimatedCircle
+          {...circle}
+          stroke={arcColor}
+          strokeLinecap="round"
+          strokeDasharray={[circumference, circumference]}
+          animatedProps={arcProps}
+        />
+      )}
+    </Svg>
+  );
+}
+
 export function ProgressRing({
   part,
   total,
@@ -47,15 +88,6 @@ export function ProgressRing({
   const scale = Math.min(textScale, MAX_RING_SCALE);
   const { strokeWidth, valueVariant } = RING_SIZES[size];
   const diameter = RING_SIZES[size].diameter * scale;
-  const center = diameter / 2;
-  const circle = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth, fill: 'none' };
-  const circumference = 2 * Math.PI * circle.r;
-
-  const fraction = useAnimatedFraction(part, total);
-  const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - fraction.get()),
-  }));
-
   return (
     <View
       accessible
@@ -63,18 +95,16 @@ export function ProgressRing({
       aria-label={`${value} ${caption}`}
       style={[styles.ring, { width: diameter, height: diameter }]}
     >
-      <Svg width={diameter} height={diameter} style={styles.drawing}>
-        <Circle {...circle} stroke={palette[colors.track]} />
-        {part > 0 && (
-          <AnimatedCircle
-            {...circle}
-            stroke={palette[colors.arc]}
-            strokeLinecap="round"
-            strokeDasharray={[circumference, circumference]}
-            animatedProps={arcProps}
-          />
-        )}
-      </Svg>
+      <Deferred>
+        <RingDrawing
+          part={part}
+          total={total}
+          diameter={diameter}
+          strokeWidth={strokeWidth}
+          trackColor={palette[colors.track]}
+          arcColor={palette[colors.arc]}
+        />
+      </Deferred>
       <AppText color={colors.value} style={getFontStyle(valueVariant, scale)}>
         {value}
       </AppText>

@@ -8,10 +8,43 @@ import { useAppTheme } from '../theme/theme';
 import { MAX_CONTENT_WIDTH, RADIUS } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 
-interface TabBarProps {
-  tabs: readonly { name: string; icon: IconName; selectedIcon: IconName }[];
-  selectedIndex: number;
+interface Tab {
+  name: string;
+  icon: IconName;
+  selectedIcon: IconName;
+}
+
+interface TabButtonProps {
+  tab: Tab;
+  isSelected: boolean;
   onSelect: (name: string) => void;
+}
+
+interface TabBarProps extends Pick<TabButtonProps, 'onSelect'> {
+  tabs: readonly Tab[];
+  selectedIndex: number;
+}
+
+function TabButton({
+  tab: { name, icon, selectedIcon },
+  isSelected,
+  onSelect,
+}: TabButtonProps): ReactNode {
+  const color = isSelected ? 'primary' : 'secondaryText';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={name}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <Icon name={isSelected ? selectedIcon : icon} color={color} size={24} />
+      <AppText variant="tabBar" color={color}>
+        {name}
+      </AppText>
+    </Touchable>
+  );
 }
 
 export function TabBar({ tabs, selectedIndex, onSelect }: TabBarProps): ReactNode {
@@ -29,25 +62,14 @@ export function TabBar({ tabs, selectedIndex, onSelect }: TabBarProps): ReactNod
       ]}
     >
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, icon, selectedIcon }, index) => {
-          const isSelected = index === selectedIndex;
-          const color = isSelected ? 'primary' : 'secondaryText';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={name}
-              aria-selected={isSelected}
-              onPress={() => onSelect(name)}
-              style={styles.tab}
-            >
-              <Icon name={isSelected ? selectedIcon : icon} color={color} size={24} />
-              <AppText variant="tabBar" color={color}>
-                {name}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {tabs.map((tab, index) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={index === selectedIndex}
+            onSelect={onSelect}
+          />
+        ))}
       </View>
     </View>
   );

@@ -16,13 +16,20 @@ import { SCREEN_MARGIN, SPACING } from '../theme/tokens';
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /** Hides `children` from screen readers while an Overlay is open. Paper does that on iOS only. */
-export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+function OverlayBackground({ children }: { children: ReactNode }): ReactNode {
   const [overlayCount, setOverlayCount] = useState(0);
   return (
+    <Column isFlexible collapsable={false} aria-hidden={overlayCount > 0}>
+      <SetOverlayCountContext value={setOverlayCount}>{children}</SetOverlayCountContext>
+    </Column>
+  );
+}
+
+/** Holds no state: each render of Portal.Host changes a context, and React then visits every mounted screen. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  return (
     <Portal.Host>
-      <Column isFlexible collapsable={false} aria-hidden={overlayCount > 0}>
-        <SetOverlayCountContext value={setOverlayCount}>{children}</SetOverlayCountContext>
-      </Column>
+      <OverlayBackground>{children}</OverlayBackground>
     </Portal.Host>
   );
 }

@@ -25,18 +25,23 @@ const OPTION_APPEARANCES = {
 
 export type OptionStatus = keyof typeof OPTION_APPEARANCES;
 
-interface OptionRowProps {
+interface OptionDescription {
   letter: string;
   text: string;
   status: OptionStatus;
   note?: { title: string; text: string };
-  onPress?: () => void;
+}
+
+/** The handlers take `optionIndex`, so that all rows share them and an unchanged row does not render. */
+interface OptionRowProps extends OptionDescription {
+  optionIndex: number;
+  onSelect?: (optionIndex: number) => void;
   /** Makes the option a changeable exam choice, with a button that strikes it out. */
-  onToggleStrike?: () => void;
+  onToggleStrike?: (optionIndex: number) => void;
 }
 
 /** Keeps the visible text in one piece, for voice control. */
-function describeOption({ letter, text, status, note }: OptionRowProps): string {
+function describeOption({ letter, text, status, note }: OptionDescription): string {
   const visibleText = note ? `${text}. ${note.title} ${note.text}` : text;
   if (status === 'correct') return `${letter}. Correct answer: ${visibleText}`;
   if (status === 'wrong') return `${letter}. Wrong answer: ${visibleText}`;
@@ -48,7 +53,8 @@ export function OptionRow({
   text,
   status,
   note,
-  onPress,
+  optionIndex,
+  onSelect,
   onToggleStrike,
 }: OptionRowProps): ReactNode {
   const { palette, hasLargeText } = useAppTheme();
@@ -60,7 +66,7 @@ export function OptionRow({
       <Touchable
         {...radioProps}
         aria-label={describeOption({ letter, text, status, note })}
-        onPress={onPress}
+        onPress={onSelect && (() => onSelect(optionIndex))}
         style={[
           styles.option,
           !hasLargeText && styles.horizontal,
@@ -96,7 +102,7 @@ export function OptionRow({
             icon={status === 'struck' ? 'undo' : 'format-strikethrough-variant'}
             label={`${status === 'struck' ? 'Restore' : 'Strike out'} option ${letter}`}
             color="secondaryText"
-            onPress={onToggleStrike}
+            onPress={() => onToggleStrike(optionIndex)}
           />
         </View>
       )}
