@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addLocalDays, type LocalDate } from '../../core/time';
+import { queueAnnouncement } from '../../state/feedback';
+import { useAppDispatch } from '../../state/hooks';
 import { CalendarDay } from '../../ui/calendar/CalendarDay';
 import { MonthCalendar } from '../../ui/calendar/MonthCalendar';
 import { BottomSheet } from '../../ui/overlays/BottomSheet';
@@ -23,6 +25,7 @@ export function ExamDateSheet({
   onSelect,
   onDismiss,
 }: ExamDateSheetProps): ReactNode {
+  const dispatch = useAppDispatch();
   const maxDate = addLocalDays(today, MAX_DAYS_UNTIL_EXAM);
   return (
     <BottomSheet
@@ -36,6 +39,7 @@ export function ExamDateSheet({
           initialDate={examDate !== null && examDate > today ? examDate : today}
           minDate={today}
           maxDate={maxDate}
+          onMonthChange={(monthTitle) => dispatch(queueAnnouncement(monthTitle))}
           renderDay={(date) => (
             <CalendarDay
               date={date}

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/indicators/ProgressBar';
 import { describeForecast, formatDailyMinutes } from './forecastText';
+import { useChangeAnnouncement } from './useChangeAnnouncement';
 
 interface ForecastCardProps {
   dailyMinutes: number;
@@ -23,15 +24,14 @@ export function ForecastCard({ dailyMinutes, onSelectMinutes }: ForecastCardProp
     dailyMinutes,
     studyDayCount,
   );
+  useChangeAnnouncement(summary);
   const freeShareText =
     lockedCount > 0
       ? `, and ${formatPercent(itemCount - lockedCount, itemCount)} of them are free`
       : '';
   return (
     <Card>
-      <AppText aria-live="polite" variant="heading">
-        {summary}
-      </AppText>
+      <AppText variant="heading">{summary}</AppText>
       {seenCount !== undefined && (
         <ProgressBar
           part={seenCount}

@@ -44,6 +44,15 @@ test('shows the countdown to the picked date on Home', async () => {
   expect(screen.getByText('Exam in 41 days')).toBeOnTheScreen();
 });
 
+test('announces the month that paging opens', async () => {
+  const { services } = await openPlanFromHome();
+  await pressButton(/^Exam date,/);
+
+  await pressButton('Next month');
+
+  expect(services.feedback.queueAnnouncement).toHaveBeenLastCalledWith('April 2027');
+});
+
 test('disables a past day', async () => {
   const { services } = await renderApp();
   services.clock.setNowMs(new Date('2027-03-10T12:00').getTime());
@@ -93,6 +102,19 @@ test('switches to the minutes that cover the bank', async () => {
   await pressButton(/^Switch to/);
 
   expect(screen.getByText('This pace should cover the whole bank by your exam.')).toBeOnTheScreen();
+});
+
+test('announces a changed forecast', async () => {
+  const { services } = await openPlanFromSettings(
+    { dailyMinutes: 5, examDate: '2027-03-11' },
+    { questions: buildMany(100, buildQuestion) },
+  );
+
+  await pressButton(/^Switch to/);
+
+  expect(services.feedback.queueAnnouncement.mock.calls).toEqual([
+    ['This pace should cover the whole bank by your exam.'],
+  ]);
 });
 
 test('turns off the plan together with its reminder', async () => {

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../core/format';
 import { selectToday } from '../../state/clock';
-import { useAppSelector } from '../../state/hooks';
+import { queueAnnouncement } from '../../state/feedback';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectStreakDayCount } from '../../state/progressSelectors';
 import { selectDailyActivity } from '../../state/study/studySelectors';
 import { CalendarDay } from '../../ui/calendar/CalendarDay';
@@ -13,6 +14,7 @@ import { ListRow } from '../../ui/lists/ListRow';
 import { SPACING } from '../../ui/theme/tokens';
 
 export function StudyDaysCard(): ReactNode {
+  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const dailyActivity = useAppSelector(selectDailyActivity);
   const streakDayCount = useAppSelector(selectStreakDayCount);
@@ -34,6 +36,7 @@ export function StudyDaysCard(): ReactNode {
           initialDate={today}
           minDate={studyDates[0] ?? today}
           maxDate={today}
+          onMonthChange={(monthTitle) => dispatch(queueAnnouncement(monthTitle))}
           renderDay={(date) => (
             <CalendarDay
               date={date}

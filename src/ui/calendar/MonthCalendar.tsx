@@ -20,6 +20,8 @@ interface MonthCalendarProps {
   /** Reserves the height of the longest month, so that paging does not move the controls of a sheet. */
   hasFixedHeight?: boolean;
   renderDay: (date: LocalDate) => ReactNode;
+  /** Receives the title of the new month, to announce it. */
+  onMonthChange: (monthTitle: string) => void;
 }
 
 /** A month grid with paging. Each day takes a seventh of the width. */
@@ -29,8 +31,16 @@ export function MonthCalendar({
   maxDate,
   hasFixedHeight = false,
   renderDay,
+  onMonthChange,
 }: MonthCalendarProps): ReactNode {
   const [month, setMonth] = useState(toLocalMonth(initialDate));
+
+  function changeMonth(monthOffset: number): void {
+    const nextMonth = addLocalMonths(month, monthOffset);
+    setMonth(nextMonth);
+    onMonthChange(formatMonth(nextMonth));
+  }
+
   return (
     <View>
       <Row justify="space-between" style={styles.header}>
@@ -38,16 +48,16 @@ export function MonthCalendar({
           icon="chevron-left"
           label="Previous month"
           isDisabled={month <= toLocalMonth(minDate)}
-          onPress={() => setMonth(addLocalMonths(month, -1))}
+          onPress={() => changeMonth(-1)}
         />
-        <AppText role="heading" aria-live="polite" variant="button" align="center">
+        <AppText role="heading" variant="button" align="center">
           {formatMonth(month)}
         </AppText>
         <IconButton
           icon="chevron-right"
           label="Next month"
           isDisabled={month >= toLocalMonth(maxDate)}
-          onPress={() => setMonth(addLocalMonths(month, 1))}
+          onPress={() => changeMonth(1)}
         />
       </Row>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
