@@ -1,5 +1,6 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { chunk } from 'simple-statistics';
 
 import { AppText } from '../AppText';
@@ -52,9 +53,9 @@ interface CellButtonProps {
   onPress: () => void;
 }
 
-/** Returns the columns that fill a sheet in a window of `windowWidth`. */
-function getColumnLayout(windowWidth: number): { columnCount: number; cellWidth: number } {
-  const rowWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN + SPACING.xs;
+/** Returns the columns that fill a sheet in a frame of `frameWidth`. */
+function getColumnLayout(frameWidth: number): { columnCount: number; cellWidth: number } {
+  const rowWidth = Math.min(frameWidth, MAX_CONTENT_WIDTH) - 2 * SCREEN_MARGIN + SPACING.xs;
   const columnCount = Math.floor(rowWidth / CELL_PITCH);
   return { columnCount, cellWidth: Math.floor(rowWidth / columnCount) - SPACING.xs };
 }
@@ -90,7 +91,7 @@ function CellButton({ cell, width, isCurrent, onPress }: CellButtonProps): React
 
 /** Splits more than PAGE_SIZE `cells` into pages, and starts on the page of `currentIndex`. */
 export function QuestionGrid({ cells, currentIndex, onSelect }: QuestionGridProps): ReactNode {
-  const { columnCount, cellWidth } = getColumnLayout(useWindowDimensions().width);
+  const { columnCount, cellWidth } = getColumnLayout(useSafeAreaFrame().width);
   const pages = chunk(cells, PAGE_SIZE);
   const [pageIndex, setPageIndex] = useState(
     pages.findIndex((page) => page.some(({ questionIndex }) => questionIndex === currentIndex)),
