@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildTerm } from '../../../test/builders/content';
+import { buildFlashcard, buildTerm } from '../../../test/builders/content';
 import { renderApp } from '../../../test/renderApp';
 import { advanceTime, pressButton, pressRadio, pressTab } from '../../../test/userActions';
 import { STORE_QUERY_TIMEOUT_MS } from '../../services/PurchaseService';
@@ -35,6 +35,17 @@ describe('a successful purchase', () => {
     await pressButton('Subscribe for $9.99 / month');
 
     expect(screen.getByRole('heading', { name: 'Scope' })).toBeOnTheScreen();
+  });
+
+  test('starts a session on the tapped topic', async () => {
+    const card = buildFlashcard({ isPreview: false });
+    await renderApp({ content: { flashcards: [card] } });
+    await pressButton(/^Audit Process,/);
+    await pressButton(/^Practice .*, locked$/);
+
+    await pressButton(LIFETIME_BUTTON_NAME);
+
+    expect(screen.getByRole('button', { name: `Card front: ${card.front}` })).toBeOnTheScreen();
   });
 
   test('removes the Paywall from the back stack', async () => {
