@@ -3,7 +3,7 @@ import { use, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { applyDeviceState } from './applyDeviceState';
-import { keepCoveredScreensLaidOut } from './browser/keepCoveredScreensLaidOut';
+import { skipHiddenScreens } from './browser/skipHiddenScreens';
 import { makeHiddenViewsInert } from './browser/makeHiddenViewsInert';
 import { createDevServices } from './createDevServices';
 import { DevShell } from './DevShell';
@@ -27,7 +27,7 @@ function DevRoot(): ReactNode {
 }
 
 if (Platform.OS === 'web') {
-  keepCoveredScreensLaidOut();
+  skipHiddenScreens();
   if (!launchOptions.isInertDisabled) makeHiddenViewsInert();
 }
 
