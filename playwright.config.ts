@@ -23,7 +23,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'flows', testDir: 'e2e/flows', grepInvert: /@extended/ },
+    { name: 'accessibility', testDir: 'e2e/flows', testMatch: 'accessibility.spec.ts' },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.spec.ts' },
     { name: 'benchmark', testDir: 'e2e/benchmark' },
   ],

@@ -1,7 +1,8 @@
 import type { ContentPack } from '../src/core/content/types';
 import type { DevServices } from './createDevServices';
 
-export type FaultName = 'storageFull' | 'storeUnresponsive' | 'remindersBlocked' | 'renderError';
+export type FaultName =
+  'storageFull' | 'storeUnresponsive' | 'remindersBlocked' | 'exportFailed' | 'renderError';
 
 export interface AppInputs {
   services: DevServices;
@@ -13,7 +14,7 @@ function throwInjectedError(): never {
 }
 
 function createFaultyServices(
-  { storage, purchases, reminders }: DevServices,
+  { storage, purchases, reminders, files }: DevServices,
   fault: Exclude<FaultName, 'renderError'>,
 ): Partial<DevServices> {
   switch (fault) {
@@ -21,6 +22,8 @@ function createFaultyServices(
       return { storage: { ...storage, main: { ...storage.main, set: throwInjectedError } } };
     case 'storeUnresponsive':
       return { purchases: { ...purchases, getProducts: () => new Promise(() => undefined) } };
+    case 'exportFailed':
+      return { files: { ...files, shareJsonFile: () => Promise.resolve('failed') } };
     case 'remindersBlocked': {
       const getPermission = (): Promise<'blocked'> => Promise.resolve('blocked');
       return { reminders: { ...reminders, getPermission, requestPermission: getPermission } };

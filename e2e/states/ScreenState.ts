@@ -5,7 +5,7 @@ import { openPreview, type PreviewOptions } from '../support/openPreview';
 /** How to launch the preview and reach one state of one screen. */
 export interface ScreenState extends PreviewOptions {
   navigate?: (page: Page) => Promise<void>;
-  /** `npm test` checks the accessibility of the main states. */
+  /** `npm test` checks the accessibility of the main states, and `npm run check:accessibility` of all. */
   isMain?: boolean;
 }
 

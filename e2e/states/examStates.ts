@@ -1,9 +1,17 @@
 import { SCENARIOS } from '../../dev/scenarios/learnerScenarios';
+import type { Scenario } from '../../dev/scenarios/ScenarioBuilder';
 import { pressButtons, pressRadio, pressTab } from '../support/userActions';
 import type { ScreenState, ScreenStates } from './ScreenState';
 
 const SHORT_EXAM_BUTTONS = [/^Mock exams/, /^10 questions/];
 const SUBMITTED_EXAM_ROW = /of \d+ correct/;
+
+const withdrawnQuestionScenario: Scenario = (input) => {
+  const userData = structuredClone(SCENARIOS.activeFullExam(input));
+  const [{ questions, currentIndex }] = Object.values(userData.examAttempts);
+  questions[currentIndex].itemId = 'withdrawn';
+  return userData;
+};
 
 function defineActiveExamState(...buttonNames: (string | RegExp)[]): ScreenState {
   return {
@@ -60,6 +68,10 @@ export const EXAM_STATES: ScreenStates = {
       );
       await pressRadio(page, /^A\./);
     },
+  },
+  'exam-question-withdrawn': {
+    ...defineActiveExamState('Resume exam'),
+    scenario: withdrawnQuestionScenario,
   },
   'exam-case-study': {
     scenario: SCENARIOS.activeFullExam,

@@ -17,6 +17,10 @@ export const SETTINGS_STATES: ScreenStates = {
     isMain: true,
     navigate: (page) => pressTab(page, 'Settings', 'Reset progress'),
   },
+  'settings-export-failed': {
+    fault: 'exportFailed',
+    navigate: (page) => pressTab(page, 'Settings', /^Export backup/),
+  },
   'settings-import': { navigate: (page) => pickBackupFile(page, createBackupText()) },
   'settings-import-refused': { navigate: (page) => pickBackupFile(page, '{"format":') },
   'document-about-exam': {
