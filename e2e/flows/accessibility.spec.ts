@@ -4,15 +4,25 @@ import { expect, test, type Page } from '@playwright/test';
 import { MIN_TARGET_SIZE } from '../../src/ui/theme/tokens';
 import { ALL_STATES } from '../states/allStates';
 import { openScreenState } from '../states/ScreenState';
+import { PHONE_VIEWPORT } from '../support/devices';
 import { switchTheme } from '../support/switchTheme';
+
+type RunOptions = Parameters<AxeBuilder['options']>[0];
 
 const CONTROL_ROLES = ['button', 'radio', 'searchbox', 'switch', 'tab'] as const;
 
-async function listSeriousViolations(page: Page) {
+/** This rule misreads a row when the viewport cuts off one of its lines, so it runs in TALL_VIEWPORT. */
+const VISIBLE_LABEL_RULE = 'label-content-name-mismatch';
+const TALL_VIEWPORT = { ...PHONE_VIEWPORT, height: 3000 };
+
+async function listSeriousViolations(
+  page: Page,
+  ruleOptions: RunOptions = { rules: { [VISIBLE_LABEL_RULE]: { enabled: false } } },
+) {
   // The preview has no frames, so axe does not need the extra page that its default mode opens.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], ...ruleOptions })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -43,5 +53,9 @@ for (const [stateName, state] of Object.entries(ALL_STATES)) {
 
     await switchTheme(page, 'dark');
     expect.soft(await listSeriousViolations(page), 'axe in the dark theme').toEqual([]);
+
+    await page.setViewportSize(TALL_VIEWPORT);
+    const labelViolations = await listSeriousViolations(page, { runOnly: [VISIBLE_LABEL_RULE] });
+    expect.soft(labelViolations, 'names that omit the visible text').toEqual([]);
   });
 }
