@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { resolveSessionItem } from '../../core/session/sessionItems';
 import { useContentIndex } from '../../state/hooks';
-import { Deferred } from '../../ui/Deferred';
 import { StepStack, type Step } from '../../ui/layout/StepStack';
 import { BookmarkButton } from '../shared/BookmarkButton';
 import { getStepKey } from '../shared/stepKey';
@@ -35,12 +34,10 @@ export function ItemStep({ session, sessionItem, item }: StepProps): ReactNode {
       <SessionHeader position={itemIndex + 1} total={session.items.length}>
         <BookmarkButton itemId={sessionItem.itemId} />
       </SessionHeader>
-      <Deferred>
-        <StepStack
-          current={createStep({ session, sessionItem, item })}
-          next={nextItem && createStep({ session, sessionItem: nextSessionItem, item: nextItem })}
-        />
-      </Deferred>
+      <StepStack
+        current={createStep({ session, sessionItem, item })}
+        next={nextItem && createStep({ session, sessionItem: nextSessionItem, item: nextItem })}
+      />
     </>
   );
 }
