@@ -1,5 +1,5 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { chunk } from 'simple-statistics';
 
@@ -28,7 +28,7 @@ const CELL_APPEARANCES = {
     fill: 'primaryContainer',
     border: 'primaryContainer',
     text: 'primary',
-    icon: 'circle-medium',
+    icon: undefined,
   },
   correct: { fill: 'successContainer', border: 'successContainer', text: 'success', icon: 'check' },
   missed: { fill: 'errorContainer', border: 'errorContainer', text: 'error', icon: 'close' },
@@ -81,10 +81,12 @@ function CellButton({ cell, width, isCurrent, onPress }: CellButtonProps): React
       <AppText variant="toolbar" color={text}>
         {questionIndex + 1}
       </AppText>
-      <Row gap="xs">
+      <View style={styles.marks}>
+        {/* A glyph costs five components, and most cells of a page have this mark. */}
+        {status === 'answered' && <View style={[styles.dot, { backgroundColor: palette[text] }]} />}
         {icon && <Icon name={icon} color={text} size={MARK_SIZE} />}
         {isFlagged && <Icon name="flag" color="warning" size={MARK_SIZE} />}
-      </Row>
+      </View>
     </Touchable>
   );
 }
@@ -127,6 +129,8 @@ export function QuestionGrid({ cells, currentIndex, onSelect }: QuestionGridProp
 
 const styles = StyleSheet.create({
   page: { alignContent: 'flex-start' },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  dot: { width: 6, height: 6, margin: SPACING.xs, borderRadius: RADIUS.pill },
   cell: {
     height: MIN_TARGET_SIZE,
     borderRadius: RADIUS.tile,

@@ -70,13 +70,15 @@ export function ExamResults({ attempt }: { attempt: ExamAttempt }): ReactNode {
         )}
         <Deferred>
           <DomainScores questions={questions} />
-          <FormatScores questions={questions} />
-          <QuestionTimes questions={questions} />
-          <ChangedAnswers questions={questions} />
-          <TopicScores questions={questions} />
-          <AppText variant="caption" color="secondaryText" align="center">
-            The real exam reports a scaled score, so no percentage here is a pass or a fail.
-          </AppText>
+          <Deferred>
+            <FormatScores questions={questions} />
+            <QuestionTimes questions={questions} />
+            <ChangedAnswers questions={questions} />
+            <TopicScores questions={questions} />
+            <AppText variant="caption" color="secondaryText" align="center">
+              The real exam reports a scaled score, so no percentage here is a pass or a fail.
+            </AppText>
+          </Deferred>
         </Deferred>
       </ScreenBody>
       <ScreenFooter>
