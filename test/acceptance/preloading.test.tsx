@@ -1,11 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildFlashcard, buildMany, buildQuestion } from '../builders/content';
 import { buildResumableData, buildStudySession } from '../builders/studySession';
-import { renderRunningExam } from '../examActions';
+import { readExamAttempt, renderRunningExam } from '../examActions';
 import { renderApp } from '../renderApp';
+import { readLastSession } from '../renderedApp';
 import { gradeCard, resumeSession } from '../studyActions';
 import { advanceTime, pressButton, TAP_INTERVAL_MS } from '../userActions';
+
+/** Activates the last match as a hardware keyboard does, which ignores `pointerEvents`. */
+async function activateHiddenButton(name: string | RegExp) {
+  await advanceTime(TAP_INTERVAL_MS);
+  const button = screen.getAllByRole('button', { name, includeHiddenElements: true }).at(-1);
+  await act(() => button.props.onClick({ nativeEvent: {}, currentTarget: button, target: button }));
+}
 
 describe('the next card of a session', () => {
   const flashcards = buildMany(2, buildFlashcard);
@@ -39,6 +47,14 @@ describe('the next card of a session', () => {
     expect(services.feedback.queueAnnouncement).not.toHaveBeenCalledWith(nextCard.front);
   });
 
+  test('cannot be flipped with a keyboard', async () => {
+    await openFirstCard();
+
+    await activateHiddenButton('Show answer');
+
+    expect(screen.queryByRole('button', { name: 'Knew it' })).toBeNull();
+  });
+
   test('shows its front again after it was flipped and the previous grade was redone', async () => {
     await openFirstCard();
     await gradeCard('Knew it');
@@ -51,6 +67,19 @@ describe('the next card of a session', () => {
   });
 });
 
+test('the next question of a session cannot be answered with a keyboard', async () => {
+  const questions = buildMany(2, buildQuestion);
+  const app = await renderApp({
+    content: { questions },
+    userData: buildResumableData(buildStudySession(questions)),
+  });
+  await resumeSession();
+
+  await activateHiddenButton(/Key/);
+
+  expect(readLastSession(app).answers).toEqual([]);
+});
+
 describe('the next question of an exam', () => {
   const questions = buildMany(2, buildQuestion);
 
@@ -60,6 +89,17 @@ describe('the next question of an exam', () => {
     await advanceTime(TAP_INTERVAL_MS);
 
     expect(screen.getAllByRole('radio')).toHaveLength(4);
+  });
+
+  test('cannot be struck out with a keyboard', async () => {
+    const app = await renderRunningExam({ questions });
+
+    await activateHiddenButton('Strike out option B');
+
+    expect(readExamAttempt(app).questions.map(({ struckIndexes }) => struckIndexes)).toEqual([
+      [],
+      [],
+    ]);
   });
 
   test('is unmounted during a pause', async () => {

@@ -32,7 +32,11 @@ test('selecting a struck option restores it', () => {
 });
 
 test('the selected option cannot be struck out', () => {
-  const action = examStrikeToggled({ attemptId, optionIndex: RIGHT_ANSWER.selectedIndex });
+  const action = examStrikeToggled({
+    attemptId,
+    itemId: 'current',
+    optionIndex: RIGHT_ANSWER.selectedIndex,
+  });
 
   expect(reduceAttempt({ answer: RIGHT_ANSWER }, action).questions[0].struckIndexes).toEqual([]);
 });

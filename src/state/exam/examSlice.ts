@@ -80,13 +80,15 @@ export const examSlice = createSlice({
       };
       question.struckIndexes = question.struckIndexes.filter((index) => index !== selectedIndex);
     },
-    /** Ignores the selected option, so that striking out never loses an answer. */
+    /** Ignores a hidden question, and the selected option, so that striking out never loses an answer. */
     examStrikeToggled(
       attempts,
-      { payload: { attemptId, optionIndex } }: AttemptAction<{ optionIndex: number }>,
+      {
+        payload: { attemptId, itemId, optionIndex },
+      }: AttemptAction<{ itemId: string; optionIndex: number }>,
     ) {
       const question = findVisibleQuestion(attempts, attemptId);
-      if (!question || question.answer?.selectedIndex === optionIndex) return;
+      if (question?.itemId !== itemId || question.answer?.selectedIndex === optionIndex) return;
       question.struckIndexes = question.struckIndexes.includes(optionIndex)
         ? question.struckIndexes.filter((index) => index !== optionIndex)
         : [...question.struckIndexes, optionIndex];

@@ -19,7 +19,7 @@ import {
   selectFeedbackItemId,
   selectIsCardRevealed,
 } from './sessionViewSlice';
-import { selectActiveSession, selectLastSession } from './studySelectors';
+import { selectActiveSession, selectIsCurrentItem, selectLastSession } from './studySelectors';
 import {
   answerSubmitted,
   feedbackRead,
@@ -61,13 +61,17 @@ function saveAnswer(answer: GradedAnswer): AppThunk {
   };
 }
 
-/** Grades and saves `response`. Returns false for a double tap, or for a card that was not flipped. */
+/**
+ * Grades and saves `response`. Returns false for a double tap, for a card that was not flipped, and
+ * for the hidden next item, which a hardware keyboard can reach on Android.
+ */
 export function submitAnswer(
   sessionItem: SessionItem,
   item: ContentItem,
   response: ItemResponse,
 ): AppThunk<boolean> {
   return (dispatch, getState) => {
+    if (!selectIsCurrentItem(getState(), item.id)) return false;
     const isSelfGraded = item.type !== 'question' && item.type !== 'drill';
     if (isSelfGraded && !selectIsCardRevealed(getState())) return false;
     if (!dispatch(acceptInput())) return false;
@@ -101,7 +105,8 @@ export function submitMatch(termId: string, definitionId: string): AppThunk {
 }
 
 export function revealCard(item: SelfGradedItem): AppThunk {
-  return (dispatch) => {
+  return (dispatch, getState) => {
+    if (!selectIsCurrentItem(getState(), item.id)) return;
     dispatch(cardRevealed());
     dispatch(giveFeedback('selection', describeCardBack(getCardFaces(item))));
   };

@@ -54,9 +54,12 @@ export const selectCurrentSessionItem = createSelector(
   },
 );
 
-/** Selects false for every card but the current one. */
+export function selectIsCurrentItem(state: RootState, itemId: string): boolean {
+  return selectCurrentSessionItem(state)?.itemId === itemId;
+}
+
 export function selectIsItemRevealed(state: RootState, itemId: string): boolean {
-  return selectIsCardRevealed(state) && selectCurrentSessionItem(state)?.itemId === itemId;
+  return selectIsCardRevealed(state) && selectIsCurrentItem(state, itemId);
 }
 
 export const selectStudyContext = createSelector(

@@ -92,7 +92,7 @@ export function completeSessionIfAnswered(session: Session, endedAt: string): vo
 }
 
 /** Abandons the active session and deletes the oldest ones, before a new one starts at `startedAt`. */
-export function retireSessions(state: StudyState, startedAt: string): void {
+export function abandonAndPruneSessions(state: StudyState, startedAt: string): void {
   // Iterating the draft itself would create a proxy for every session.
   const sessions = sortBy(Object.values(current(state.sessions)), (session) => session.startedAt);
   for (const session of sessions.filter((session) => session.state === 'active'))

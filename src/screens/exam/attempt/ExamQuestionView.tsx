@@ -25,7 +25,7 @@ function ExamQuestionStep({ attemptId, examQuestion, question }: ExamQuestionSte
     dispatch(chooseExamOption(attemptId, question, optionIndex)),
   );
   const toggleStrike = useGuardedHandler((optionIndex: number) =>
-    dispatch(examStrikeToggled({ attemptId, optionIndex })),
+    dispatch(examStrikeToggled({ attemptId, itemId: question.id, optionIndex })),
   );
   return (
     <QuestionView
