@@ -26,7 +26,7 @@ function ImportConfirmation({
   onDismiss: () => void;
 }): ReactNode {
   const dispatch = useAppDispatch();
-  const { isBusy, start } = useBusyAction(() => {
+  const { isBusy, startAction } = useBusyAction(() => {
     onDismiss();
     dispatch(importBackup(backup));
   });
@@ -35,7 +35,12 @@ function ImportConfirmation({
     <AppDialog
       title="Import this backup?"
       message={describeBackup(backup)}
-      confirmation={{ label: 'Replace my data', variant: 'destructive', isBusy, onPress: start }}
+      confirmation={{
+        label: 'Replace my data',
+        variant: 'destructive',
+        isBusy,
+        onPress: startAction,
+      }}
       dismissLabel="Cancel"
       onDismiss={onDismiss}
     >

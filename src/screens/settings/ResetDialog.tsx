@@ -8,11 +8,11 @@ import { useBusyAction } from './useBusyAction';
 
 export function ResetDialog({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const dispatch = useAppDispatch();
-  const { isBusy, start } = useBusyAction(() => {
+  const { isBusy, startAction } = useBusyAction(() => {
     onDismiss();
     dispatch(resetProgress());
   });
-  const handleReset = useGuardedHandler(start);
+  const handleReset = useGuardedHandler(startAction);
   return (
     <AppDialog
       title="Reset all progress?"

@@ -45,7 +45,12 @@ export function AppDialog({
           </OverlayScrollView>
           <ScreenFooter>
             {confirmation && <Button {...confirmation} />}
-            <Button variant="secondary" label={dismissLabel} onPress={onDismiss} />
+            <Button
+              variant="secondary"
+              label={dismissLabel}
+              isDisabled={confirmation?.isBusy}
+              onPress={onDismiss}
+            />
           </ScreenFooter>
         </Column>
       </Dialog>
