@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -45,17 +45,14 @@ export async function gradeCards(cardCount: number, grade: 'Knew it' | 'Review a
   for (let index = 0; index < cardCount; index += 1) await gradeCard(grade);
 }
 
-/** The next card is mounted too, so each gesture is named after the number of cards behind it. */
-function getCurrentCardGesture() {
-  const [position, total] = screen.getByRole('progressbar').props['aria-label'].split(' of ');
-  return getByGestureTestId(`cardSwipe${total - position}`);
-}
-
-export async function dragCard({ translationX = 0, translationY = 0, velocityX = 0 }) {
+export async function dragCard(
+  { translationX = 0, translationY = 0, velocityX = 0 },
+  gestureTestId = 'cardSwipe',
+) {
   const drag = { translationX, translationY, velocityX };
   await advanceTime(TAP_INTERVAL_MS);
   await act(() =>
-    fireGestureHandler(getCurrentCardGesture(), [
+    fireGestureHandler(getByGestureTestId(gestureTestId), [
       { state: State.BEGAN },
       { state: State.ACTIVE },
       { state: State.ACTIVE, ...drag },

@@ -88,7 +88,7 @@ describe('dragging a card', () => {
   test('gives no grade before the flip', async () => {
     const app = await startCardSession();
 
-    await dragCard({ translationX: 160 });
+    await dragCard({ translationX: 160 }, 'disabledCardSwipe');
 
     expect(readLastSession(app).answers).toEqual([]);
   });

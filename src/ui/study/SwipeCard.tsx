@@ -79,7 +79,7 @@ export function SwipeCard({
   }
 
   const swipeGesture = usePanGesture({
-    testID: `cardSwipe${remainingCount}`,
+    testID: isEnabled ? 'cardSwipe' : 'disabledCardSwipe',
     enabled: isEnabled,
     activeOffsetX: [-16, 16],
     failOffsetY: [-16, 16],
