@@ -80,6 +80,15 @@ test('the next question of a session cannot be answered with a keyboard', async 
   expect(readLastSession(app).answers).toEqual([]);
 });
 
+test('the previous question of an exam stays mounted, hidden', async () => {
+  const questions = buildMany(2, buildQuestion);
+  await renderRunningExam({ questions });
+
+  await pressButton('Next');
+
+  expect(screen.getByText(questions[0].stem, { includeHiddenElements: true })).not.toBeVisible();
+});
+
 describe('the next question of an exam', () => {
   const questions = buildMany(2, buildQuestion);
 

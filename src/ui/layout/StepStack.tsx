@@ -24,9 +24,17 @@ function StepLayer({
   return isMounted && <Layer isVisible={isVisible}>{children}</Layer>;
 }
 
-/** Shows `current`, and mounts `next` hidden behind it, so that advancing has nothing left to render. */
-export function StepStack({ current, next }: { current: Step; next: Step | undefined }): ReactNode {
-  const steps = next && next.key !== current.key ? [current, next] : [current];
+interface StepStackProps {
+  previous?: Step;
+  current: Step;
+  next?: Step;
+}
+
+/** Shows `current`, and mounts its neighbors hidden, so that moving to one has nothing left to render. */
+export function StepStack({ previous, current, next }: StepStackProps): ReactNode {
+  const steps = [previous, current, next]
+    .filter((step) => step !== undefined)
+    .filter((step) => step === current || step.key !== current.key);
   return (
     <Column isFlexible>
       {steps.map(({ key, content }) => (

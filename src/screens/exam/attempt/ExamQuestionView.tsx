@@ -60,5 +60,11 @@ export function ExamQuestionView({ attempt }: { attempt: ExamAttempt }): ReactNo
 
   const currentStep = createStep(currentQuestion);
   if (!currentStep) return <RemovedContent />;
-  return <StepStack current={currentStep} next={createStep(questions[currentIndex + 1])} />;
+  return (
+    <StepStack
+      previous={createStep(questions[currentIndex - 1])}
+      current={currentStep}
+      next={createStep(questions[currentIndex + 1])}
+    />
+  );
 }
