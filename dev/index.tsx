@@ -3,8 +3,9 @@ import { use, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { applyDeviceState } from './applyDeviceState';
-import { skipHiddenScreens } from './browser/skipHiddenScreens';
+import { ignoreClickAfterDrag } from './browser/ignoreClickAfterDrag';
 import { makeHiddenViewsInert } from './browser/makeHiddenViewsInert';
+import { skipHiddenScreens } from './browser/skipHiddenScreens';
 import { createDevServices } from './createDevServices';
 import { DevShell } from './DevShell';
 import { injectFault, type AppInputs } from './injectFault';
@@ -28,6 +29,7 @@ function DevRoot(): ReactNode {
 
 if (Platform.OS === 'web') {
   skipHiddenScreens();
+  ignoreClickAfterDrag();
   if (!launchOptions.isInertDisabled) makeHiddenViewsInert();
 }
 

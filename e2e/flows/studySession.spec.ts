@@ -23,3 +23,15 @@ test('a session keeps its answers across a reload', async ({ page }) => {
 
   await expect(page.getByRole('img', { name: '4 / 5 correct' })).toBeVisible();
 });
+
+test('a mouse drag grades a card', async ({ page }) => {
+  await openPreview(page);
+  await pressButtons(page, '10 flashcards', 'Show answer');
+
+  await page.getByRole('button', { name: /^Card back/ }).hover();
+  await page.mouse.down();
+  await page.mouse.move(360, 420, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('progressbar', { name: '2 of 10' })).toBeVisible();
+});
