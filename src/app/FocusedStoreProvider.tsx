@@ -13,6 +13,7 @@ import type { RootState } from '../state/types';
 export function FocusedStoreProvider({ children }: { children: ReactNode }): ReactNode {
   const store = useStore<RootState>();
   const navigation = useAppNavigation();
+  // `navigation.isFocused` turns false within `navigate`, before the effect below can pause the store.
   const [screenStore] = useState(() => createPausableStore(store, () => navigation.isFocused()));
   const isFocused = useIsFocused();
   const isFocusPainted = useDeferredValue(isFocused) && isFocused;

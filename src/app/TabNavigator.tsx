@@ -36,6 +36,7 @@ const TABS = [
   { name: 'Settings', component: SettingsScreen, icon: 'cog-outline', selectedIcon: 'cog' },
 ] as const;
 
+/** A component, unlike `renderTabBar`, so that React Compiler memoizes `onSelect`. */
 function NavigationTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   return (
     <TabBar

@@ -11,8 +11,8 @@ export interface PausableStore extends Store<RootState> {
 
 /**
  * Wraps `store`, and skips its notifications while the wrapper is paused or `isActive` returns false.
- * A change of `premium` is never skipped, because
- * a hidden screen must not keep text that has become locked.
+ * A change of `premium` is never skipped, because a hidden screen must not keep text that has
+ * become locked.
  */
 export function createPausableStore(
   store: Store<RootState>,

@@ -95,7 +95,8 @@ export function completeSessionIfAnswered(session: Session, endedAt: string): vo
 export function abandonAndPruneSessions(state: StudyState, startedAt: string): void {
   // Iterating the draft itself would create a proxy for every session.
   const sessions = sortBy(Object.values(current(state.sessions)), (session) => session.startedAt);
-  for (const session of sessions.filter((session) => session.state === 'active'))
+  const activeSessions = sessions.filter((session) => session.state === 'active');
+  for (const session of activeSessions)
     state.sessions[session.id] = { ...session, state: 'abandoned', endedAt: startedAt };
   for (const { id } of sessions.slice(0, 1 - MAX_FINISHED_SESSION_COUNT)) delete state.sessions[id];
 }

@@ -70,6 +70,7 @@ export function ExamResults({ attempt }: { attempt: ExamAttempt }): ReactNode {
         )}
         <Deferred>
           <DomainScores questions={questions} />
+          {/* These sections start lower on the screen, so they mount one render later. */}
           <Deferred>
             <FormatScores questions={questions} />
             <QuestionTimes questions={questions} />
